@@ -1,0 +1,46 @@
+import type { ShiftScope, StaffGrant } from './documents';
+import type { Shift } from './fields';
+
+// The read predicates mirror backend/firestore.rules. `now` is an ISO 8601 instant.
+
+type ShiftTarget = { siteId: string; shift: Shift };
+type StaffTarget = ShiftTarget & { staffId: string; supervisorId: string | null };
+type RoomTarget = ShiftTarget & { roomId: string };
+
+export function getActiveScope(
+  grant: StaffGrant,
+  { siteId, shift }: ShiftTarget,
+  now: string,
+): ShiftScope | undefined {
+  const scope = grant.sites[siteId]?.[shift];
+  return scope && now < scope.expiresAt ? scope : undefined;
+}
+
+export function canRecordWork(grant: StaffGrant, target: StaffTarget, now: string): boolean {
+  const roles = getActiveScope(grant, target, now)?.roles ?? [];
+  return (
+    roles.includes('coordinator') ||
+    (roles.includes('supervisor') && target.supervisorId === grant.staffId)
+  );
+}
+
+export function canReportAbsences(grant: StaffGrant, target: RoomTarget, now: string): boolean {
+  return getActiveScope(grant, target, now)?.ownRoomIds.includes(target.roomId) ?? false;
+}
+
+export function canReceiveEnvelopes(grant: StaffGrant, target: RoomTarget, now: string): boolean {
+  const scope = getActiveScope(grant, target, now);
+  if (!scope) return false;
+  return scope.roles.includes('coordinator') || scope.teamRoomIds.includes(target.roomId);
+}
+
+/** Whether the user may read a check-in, work log, absence report or envelope receipt. */
+export function canReadRecord(
+  grant: StaffGrant,
+  target: StaffTarget | RoomTarget,
+  now: string,
+): boolean {
+  return 'staffId' in target
+    ? target.staffId === grant.staffId || canRecordWork(grant, target, now)
+    : canReportAbsences(grant, target, now) || canReceiveEnvelopes(grant, target, now);
+}
