@@ -46,9 +46,12 @@ export type SettledAction = PendingAction & {
 };
 
 export type ScopeStatus = {
-  /** The user's own assignments, with their events, sites and rooms, are in `data`. */
+  /** The user's own assignments, with those of their events, sites and rooms that exist, have loaded. */
   hasOwnAssignments: boolean;
-  /** Sites for which every query of the user's scope has a cached or live result in `data`. */
+  /**
+   * Sites for which every query of the user's scope has had a result in `data`. Like
+   * `hasOwnAssignments`, it is not withdrawn while the queries of a changed grant are loading.
+   */
   loadedSiteIds: readonly string[];
   /** Every query of current and upcoming events has a result that is stored on the device. */
   isReadyOffline: boolean;

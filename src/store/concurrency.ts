@@ -1,0 +1,56 @@
+import { Mutex, TimeoutError, withTimeout } from 'es-toolkit';
+import { ServiceError } from '../../domain/serviceError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+const MIN_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
+
+/** Bounds the whole request, token refresh included. The server may still complete it. */
+export async function runWithDeadline<Result>(request: () => Promise<Result>): Promise<Result> {
+  try {
+    return await withTimeout(request, REQUEST_TIMEOUT_MS);
+  } catch (cause) {
+    throw cause instanceof TimeoutError ? new ServiceError('timeout', { cause }) : cause;
+  }
+}
+
+/** Capped exponential backoff. The jitter spreads the retries of a site's phones. */
+export function getBackoffMs(failureCount: number): number {
+  const ceilingMs = Math.min(MIN_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+  return ceilingMs * (0.5 + Math.random() / 2);
+}
+
+/** Returns a function that runs its tasks one at a time, in call order. */
+export function createSerialExecutor() {
+  const mutex = new Mutex();
+  return async <Result>(task: () => Promise<Result>): Promise<Result> => {
+    await mutex.acquire();
+    try {
+      return await task();
+    } finally {
+      mutex.release();
+    }
+  };
+}
+
+/** A timer with at most one pending callback. It never fires once `signal` is aborted. */
+export function createTimer(signal: AbortSignal) {
+  let handle: ReturnType<typeof setTimeout> | undefined;
+
+  function cancel() {
+    clearTimeout(handle);
+    handle = undefined;
+  }
+
+  /** Does nothing while a callback is pending. */
+  function schedule(callback: () => void, delayMs: number) {
+    if (signal.aborted) return;
+    handle ??= setTimeout(() => {
+      handle = undefined;
+      callback();
+    }, delayMs);
+  }
+
+  signal.addEventListener('abort', cancel);
+  return { schedule, cancel };
+}

@@ -1,0 +1,183 @@
+import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { ActionContext } from '../../../domain/actions/outcome';
+import type { StaffUser } from '../../../domain/documents';
+import type { EncryptedStorage, Services } from '../../lib/services';
+import { createSerialExecutor, createTimer } from '../concurrency';
+import { EMPTY_USER_STATE, type UserState } from '../initialState';
+import { describeSubject, toSettledAction } from '../queue/actionDetails';
+import { openActionQueue } from '../queue/actionQueue';
+import { createOverlay } from '../queue/overlay';
+import { prepareActions } from '../queue/prepareActions';
+import { createSyncLoop, type SyncReply } from '../queue/syncLoop';
+import { openScopeCache } from '../scope/scopeCache';
+import { createScopeSubscriptions } from '../scope/scopeSubscriptions';
+import type { AppStore, EnqueueResult } from '../types';
+
+export const DRAFT_UPLOAD_INTERVAL_MS = 15_000;
+
+type Options = {
+  services: Services;
+  queryClient: QueryClient;
+  storage: EncryptedStorage;
+  staffUser: StaffUser;
+  /** Aborting it ends the session: no listener, timer, request or callback follows. */
+  signal: AbortSignal;
+  onStaffUser(staffUser: StaffUser | null): void;
+  onChange(state: UserState, isUnreachable: boolean): void;
+};
+
+type BuildInputs = Parameters<AppStore['enqueueActions']>[0];
+
+type OpenedSession = Awaited<ReturnType<typeof openUserSession>>;
+export type UserCommands = Awaited<ReturnType<OpenedSession['start']>>;
+
+/** Connects one user's cache, queue, listeners and uploads. Resolves once their own data is read. */
+export async function openUserSession({ services, storage, signal, ...options }: Options) {
+  let { staffUser } = options;
+  const { id: staffId, authId } = staffUser;
+  const [queue, cache] = await Promise.all([
+    openActionQueue(storage),
+    openScopeCache({
+      storage,
+      queryClient: options.queryClient,
+      staffId,
+      signal,
+      onFlush: publish,
+    }),
+  ]);
+  const overlay = createOverlay(getActionContext);
+  const scope = createScopeSubscriptions({
+    services,
+    cache,
+    authId,
+    signal,
+    onStaffUser(current) {
+      staffUser = current ?? staffUser;
+      options.onStaffUser(current);
+    },
+    onLive: () => syncLoop.retryNow(),
+    onChange: publish,
+  });
+  const runCommitSerially = createSerialExecutor();
+  const syncLoop = createSyncLoop({
+    services,
+    queue,
+    signal,
+    commitReply: (reply) => runCommitSerially(() => commitReply(reply)),
+    onRecover: scope.connection.reconnectIfStale,
+    onChange: publish,
+  });
+  const uploadTimer = createTimer(signal);
+  // The zero delay lets the screen show the result of a scan before the request is encoded.
+  const scheduleUpload = () => uploadTimer.schedule(syncLoop.run, 0);
+  const scheduleDraftUpload = throttle(
+    () => queue.getPending().length > 0 && scheduleUpload(),
+    DRAFT_UPLOAD_INTERVAL_MS,
+    { signal },
+  );
+  let overlayInputs: unknown[] = [];
+  let scopeStatus = EMPTY_USER_STATE.scopeStatus;
+
+  function getActionContext(): ActionContext | null {
+    const { grant } = cache.getMetadata();
+    return (
+      grant && {
+        grant,
+        authorName: staffUser.name,
+        ownBadgeCodes: cache.getOwnAssignments().map(({ badgeCode }) => badgeCode),
+        now: new Date(services.clock.now()).toISOString(),
+        clockSkewMs: null,
+      }
+    );
+  }
+
+  function publish(): void {
+    if (signal.aborted) return;
+    const { grant } = cache.getMetadata();
+    // The pending actions are not an input: `enqueue` extends the overlay with each new one.
+    const inputs = [cache.getData(), grant, queue.getSettled()];
+    if (!shallow(inputs, overlayInputs)) overlay.rebuild(cache.getData(), queue.getPending());
+    overlayInputs = inputs;
+    scopeStatus = replaceEqualDeep(scopeStatus, scope.getStatus());
+    const { isFailing, ...syncStatus } = syncLoop.getStatus();
+    const state = {
+      ...syncStatus,
+      grant,
+      scopeStatus,
+      data: overlay.getData(),
+      pendingActions: queue.getPending(),
+      settledActions: queue.getSettled(),
+      quarantinedCount: queue.quarantinedCount,
+    };
+    options.onChange(state, isFailing || scope.connection.isUnreachable());
+  }
+
+  /** The records are durable before their actions leave the queue, so a kill hides no scan. */
+  async function commitReply({ results, records }: SyncReply): Promise<void> {
+    if (results.length === 0) return;
+    scope.applyReplyRecords(records);
+    await cache.commit();
+    const resultsById = new Map(results.map((result) => [result.id, result]));
+    const settled = queue.getPending().flatMap((action) => {
+      const result = resultsById.get(action.id);
+      return result ? [toSettledAction(action, result, records)] : [];
+    });
+    await cache.runWithEviction(() => queue.settle(settled));
+  }
+
+  async function enqueue(buildInputs: BuildInputs): Promise<EnqueueResult> {
+    const context = getActionContext();
+    if (!context || signal.aborted) return { status: 'refused', errorCode: 'not_authorized' };
+    const data = overlay.getData();
+    const prepared = prepareActions(buildInputs(data), data, context, services.generateId);
+    if ('errorCode' in prepared) return { status: 'refused', ...prepared };
+    const { actions } = prepared;
+    if (actions.length === 0) return { status: 'queued', actions };
+
+    const pending = actions.map((action) => ({
+      ...action,
+      attempts: 0,
+      subject: describeSubject(action, data),
+    }));
+    try {
+      await cache.runWithEviction(() => queue.append(pending));
+    } catch {
+      return { status: 'refused', errorCode: 'storage_failed' };
+    }
+    overlay.extend(actions);
+    publish();
+    if (actions.every(({ type }) => type === 'saveAbsenceDraft')) scheduleDraftUpload();
+    else scheduleUpload();
+    return { status: 'queued', actions };
+  }
+
+  const runEnqueueSerially = createSerialExecutor();
+  const commands = {
+    enqueueActions: (buildInputs: BuildInputs) => runEnqueueSerially(() => enqueue(buildInputs)),
+    sendPendingActions: syncLoop.run,
+    dismissSettledAction: (actionId: string) => queue.dismiss(actionId).then(publish),
+    refreshScope: scope.connection.refresh,
+    loadSite: scope.loadSite,
+    setConnected(isConnected: boolean) {
+      if (isConnected) syncLoop.handleReconnect();
+      scope.connection.setConnected(isConnected);
+    },
+    setForeground(isForeground: boolean) {
+      syncLoop.handleLifecycleChange(isForeground);
+      if (isForeground) scope.connection.reconnectIfStale();
+    },
+  };
+
+  return {
+    /** Restores the rest of the cache. No command is available against a half-restored one. */
+    async start() {
+      publish();
+      await cache.restoreSites();
+      scope.connection.start();
+      void syncLoop.run();
+      return commands;
+    },
+  };
+}
