@@ -16,7 +16,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{domain,src,backend,dev,scripts,bench,test/model}/**/*.test.ts'],
+          include: ['{domain,src,backend,dev,scripts,bench,test/model,test/fixtures}/**/*.test.ts'],
           testTimeout: 60_000,
         },
       },

@@ -1,15 +1,14 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { omit } from 'es-toolkit';
 import { REPOSITORY_ROOT } from './paths';
 
 export const EXPO_COMMAND = path.join(REPOSITORY_ROOT, 'node_modules/.bin/expo');
 
-/** Keeps the Expo CLI off the internet, and lets it choose NODE_ENV, which test runners set. */
+/** Keeps the Expo CLI off the internet. */
 export function getExpoEnvironment(overrides: Record<string, string> = {}): NodeJS.ProcessEnv {
   return {
-    ...omit(process.env, ['NODE_ENV']),
+    ...process.env,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
@@ -18,14 +17,14 @@ export function getExpoEnvironment(overrides: Record<string, string> = {}): Node
   };
 }
 
-/** Runs the Expo CLI in the repository root. Resolves with its standard output. */
+/** Runs the Expo CLI in production mode. Resolves with its standard output. */
 export async function runExpo(
   expoArguments: string[],
   environment?: Record<string, string>,
 ): Promise<string> {
   const { stdout } = await promisify(execFile)(EXPO_COMMAND, expoArguments, {
     cwd: REPOSITORY_ROOT,
-    env: getExpoEnvironment(environment),
+    env: getExpoEnvironment({ NODE_ENV: 'production', ...environment }),
     maxBuffer: Infinity,
   });
   return stdout;

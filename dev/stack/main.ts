@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { runCommand, waitForAbort } from './runCommand';
-import { emulatorNameSchema, STACK_FILE_VARIABLE } from './stackAddress';
+import { emulatorNameSchema } from './stackAddress';
 import { startStack } from './startStack';
 
 const { only, addressFile } = new Command('npm run dev:stack --')
@@ -13,7 +13,7 @@ const { only, addressFile } = new Command('npm run dev:stack --')
 runCommand(async (signal) => {
   const emulators = emulatorNameSchema.array().parse(only.split(','));
   const stack = await startStack({ emulators, addressFile, signal });
-  console.log(`export ${STACK_FILE_VARIABLE}=${stack.addressFile}`);
+  console.log(`export SINETA_STACK_FILE=${stack.addressFile}`);
   console.log(`Emulator log: ${stack.logFile}\nCtrl-C stops the stack (PID ${process.pid}).`);
   await waitForAbort(signal);
   await stack.stop();

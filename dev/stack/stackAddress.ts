@@ -3,9 +3,6 @@ import { z } from 'zod';
 import { FUNCTIONS_REGION } from '../../domain/callables';
 import type { EmulatorAddress } from '../constants';
 
-/** The environment variable that names the address file of a running stack. */
-export const STACK_FILE_VARIABLE = 'SINETA_STACK_FILE';
-
 export const emulatorNameSchema = z.enum(['auth', 'firestore', 'functions']);
 export type EmulatorName = z.infer<typeof emulatorNameSchema>;
 
@@ -32,8 +29,8 @@ const stackAddressSchema = z.object({
 });
 export type StackAddress = z.infer<typeof stackAddressSchema>;
 
-export function readStackAddress(addressFile = process.env[STACK_FILE_VARIABLE]): StackAddress {
-  if (!addressFile) throw new Error(`${STACK_FILE_VARIABLE} is not set.`);
+export function readStackAddress(addressFile = process.env.SINETA_STACK_FILE): StackAddress {
+  if (!addressFile) throw new Error(`SINETA_STACK_FILE is not set.`);
   return stackAddressSchema.parse(JSON.parse(readFileSync(addressFile, 'utf8')));
 }
 

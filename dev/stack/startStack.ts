@@ -12,7 +12,6 @@ import {
   emulatorNameSchema,
   portNameSchema,
   readStackAddress,
-  STACK_FILE_VARIABLE,
   type EmulatorName,
   type PortName,
   type StackAddress,
@@ -90,10 +89,10 @@ export async function startStack(options: StackOptions = {}): Promise<RunningSta
 export async function acquireStack(
   options: Pick<StackOptions, 'emulators' | 'signal'> = {},
 ): Promise<RunningStack> {
-  const addressFile = process.env[STACK_FILE_VARIABLE];
+  const addressFile = process.env.SINETA_STACK_FILE;
   if (!addressFile) return startStack(options);
   if (!existsSync(addressFile)) {
-    throw new PrerequisiteError(`No stack is running at ${STACK_FILE_VARIABLE}=${addressFile}.`);
+    throw new PrerequisiteError(`No stack is running at SINETA_STACK_FILE=${addressFile}.`);
   }
   const stack = readStackAddress(addressFile);
   if (stack.emulators.includes('functions')) await reloadBackend(stack);

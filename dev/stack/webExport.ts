@@ -7,14 +7,11 @@ import { runExpo } from './expoCommand';
 import { createRunDirectory } from './paths';
 import { allocatePort } from './prerequisites';
 
-/** The environment variable that names the URL at which the dev entry is already served. */
-export const APP_URL_VARIABLE = 'SINETA_APP_URL';
-
 export type ServedApp = { url: string; stop(): Promise<void> };
 
 /** Reuses SINETA_APP_URL, or exports the dev entry in production mode and serves it. */
 export async function acquireWebApp(): Promise<ServedApp> {
-  const runningUrl = process.env[APP_URL_VARIABLE];
+  const runningUrl = process.env.SINETA_APP_URL;
   if (runningUrl) return { url: runningUrl, stop: async () => {} };
 
   const outputDirectory = await createRunDirectory('web');

@@ -1,9 +1,5 @@
 import { inject } from 'vitest';
-import {
-  getEmulatorEnvironment,
-  readStackAddress,
-  STACK_FILE_VARIABLE,
-} from '../../dev/stack/stackAddress';
+import { getEmulatorEnvironment, readStackAddress } from '../../dev/stack/stackAddress';
 
-process.env[STACK_FILE_VARIABLE] = inject('stackFile');
+process.env.SINETA_STACK_FILE = inject('stackFile');
 Object.assign(process.env, getEmulatorEnvironment(readStackAddress()));
