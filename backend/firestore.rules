@@ -72,7 +72,7 @@ service cloud.firestore {
     }
 
     match /rooms/{roomId} {
-      allow read: if isStaff() && resource.data.siteId in getGrant().sites;
+      allow read: if isStaff() && (resource == null || resource.data.siteId in getGrant().sites);
     }
 
     match /assignments/{assignmentId} {
