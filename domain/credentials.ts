@@ -24,3 +24,15 @@ export const PASSWORD_RULES = [
 export const passwordSchema = z
   .string()
   .refine((text) => PASSWORD_RULES.every(({ pattern }) => pattern.test(text)), 'password_weak');
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'password_required'),
+});
+
+export const newPasswordSchema = z
+  .object({ password: passwordSchema, confirmation: z.string() })
+  .refine(({ password, confirmation }) => password === confirmation, {
+    message: 'password_mismatch',
+    path: ['confirmation'],
+  });

@@ -49,3 +49,9 @@ export const instantSchema = z.union([
 export function defaultToNull<Schema extends z.ZodType>(schema: Schema) {
   return schema.nullable().default(null);
 }
+
+/** A whole number typed in a form. Any other text becomes NaN, for the next schema to refuse. */
+export const typedIntegerSchema = z
+  .string()
+  .trim()
+  .transform((text) => (/^\d+$/.test(text) ? Number(text) : Number.NaN));

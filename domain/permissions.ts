@@ -1,5 +1,5 @@
 import type { ShiftScope, StaffGrant } from './documents';
-import type { Shift } from './fields';
+import { SHIFTS, type Role, type Shift } from './fields';
 
 // The read predicates mirror backend/firestore.rules. `now` is an ISO 8601 instant.
 
@@ -14,6 +14,28 @@ export function getActiveScope(
 ): ShiftScope | undefined {
   const scope = grant.sites[siteId]?.[shift];
   return scope && now < scope.expiresAt ? scope : undefined;
+}
+
+export const TEAM_ROLES: readonly Role[] = ['coordinator', 'supervisor'];
+export const ROOM_ROLES: readonly Role[] = [...TEAM_ROLES, 'room_supervisor'];
+
+export function hasActiveRole(
+  grant: StaffGrant,
+  target: ShiftTarget,
+  roles: readonly Role[],
+  now: string,
+): boolean {
+  return getActiveScope(grant, target, now)?.roles.some((role) => roles.includes(role)) ?? false;
+}
+
+export function hasActiveRoleAtAnySite(
+  grant: StaffGrant,
+  roles: readonly Role[],
+  now: string,
+): boolean {
+  return Object.keys(grant.sites).some((siteId) =>
+    SHIFTS.some((shift) => hasActiveRole(grant, { siteId, shift }, roles, now)),
+  );
 }
 
 export function canRecordWork(grant: StaffGrant, target: StaffTarget, now: string): boolean {

@@ -52,7 +52,7 @@ export function createScanFilter(clock: { now(): number }) {
 
   return function acceptDetection(detection: Detection, frame: Rectangle | null): boolean {
     const now = clock.now();
-    if (latestTrack && Math.abs(now - latestTrack.lastSeenAt) > VIEW_TIMEOUT_MS) tracks.clear();
+    if (latestTrack && now - latestTrack.lastSeenAt > VIEW_TIMEOUT_MS) tracks.clear();
 
     const track = tracks.get(detection.code);
     const isInFrame =

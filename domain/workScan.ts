@@ -9,12 +9,13 @@ import { getWorkStatus } from './team';
 const EARLY_END_THRESHOLD_MS = 30 * 60_000;
 
 export const WORK_REVERT_REASONS = ['wrong_person', 'wrong_kind', 'wrong_shift', 'other'] as const;
-export type WorkRevertReason = (typeof WORK_REVERT_REASONS)[number];
 
 export type WorkKind = WorkEntry['kind'];
+export const WORK_KINDS: readonly WorkKind[] = ['start', 'end'];
 
 export type BadgeMatch =
-  | { type: 'match' | 'otherPerson' | 'otherShift'; assignment: Assignment }
+  | { type: 'match'; assignment: Assignment }
+  | { type: 'otherPerson' | 'otherShift'; assignment: Assignment }
   | { type: 'otherTeam' | 'unknown' };
 
 /**
@@ -55,19 +56,19 @@ export function findOpenOtherShift(
 }
 
 /** An end this soon after its start suggests that the reader was left in the wrong mode. */
-export function isEarlyEnd(workLog: WorkLog | undefined, now: string): boolean {
-  if (!workLog?.startAt || workLog.endAt) return false;
-  const elapsedMs = Date.parse(now) - Date.parse(workLog.startAt);
+export function isEarlyEnd(workLog: WorkLog, nowMs: number): boolean {
+  if (!workLog.startAt || workLog.endAt) return false;
+  const elapsedMs = nowMs - Date.parse(workLog.startAt);
   return elapsedMs > 0 && elapsedMs <= EARLY_END_THRESHOLD_MS;
 }
 
+/** Builds the action for an assignment whose holder's badge was scanned. */
 export function buildWorkAction(
   kind: WorkKind,
-  assignment: Assignment,
-  scannedCode: string,
+  { id, badgeCode, staffId }: Assignment,
 ): ActionInput {
   return {
     type: kind === 'start' ? 'recordWorkStart' : 'recordWorkEnd',
-    payload: { assignmentId: assignment.id, scannedCode, expectedStaffId: assignment.staffId },
+    payload: { assignmentId: id, scannedCode: badgeCode, expectedStaffId: staffId },
   };
 }

@@ -26,26 +26,30 @@ export const reasonSchema = z
   .min(1, 'reason_required')
   .max(MAX_REASON_LENGTH, 'reason_too_long');
 
-export const receiptDetailsSchema = z
-  .object({
-    envelopeCount: z
-      .int('envelope_count_invalid')
-      .min(MIN_ENVELOPE_COUNT, 'envelope_count_invalid')
-      .max(MAX_ENVELOPE_COUNT, 'envelope_count_invalid'),
-    deliveredBy: z
-      .string()
-      .trim()
-      .min(1, 'delivered_by_required')
-      .max(MAX_NAME_LENGTH, 'name_too_long'),
-    deliveredById: defaultToNull(idSchema),
-    discrepancy: z.boolean(),
-    notes: defaultToNull(z.string().trim().max(MAX_NOTES_LENGTH, 'notes_too_long')),
-  })
-  .refine(({ discrepancy, notes }) => !discrepancy || Boolean(notes), {
+export const receiptFields = {
+  envelopeCount: z
+    .int('envelope_count_invalid')
+    .min(MIN_ENVELOPE_COUNT, 'envelope_count_invalid')
+    .max(MAX_ENVELOPE_COUNT, 'envelope_count_invalid'),
+  deliveredBy: z
+    .string()
+    .trim()
+    .min(1, 'delivered_by_required')
+    .max(MAX_NAME_LENGTH, 'name_too_long'),
+  deliveredById: defaultToNull(idSchema),
+  discrepancy: z.boolean(),
+  notes: defaultToNull(z.string().trim().max(MAX_NOTES_LENGTH, 'notes_too_long')),
+};
+
+export const requireDiscrepancyNotes = z.refine<{ discrepancy: boolean; notes: string | null }>(
+  ({ discrepancy, notes }) => !discrepancy || Boolean(notes),
+  {
     message: 'notes_required',
     path: ['notes'],
+    // Runs although another field failed, so that a form shows all of its errors at once.
     when: ({ value }) => typeof value === 'object' && value !== null,
-  });
+  },
+);
 
 const actionIdSchema = idSchema.max(100);
 const roomFields = { roomId: idSchema, shift: shiftSchema };
@@ -92,7 +96,10 @@ export const actionSchema = z.discriminatedUnion('type', [
   defineAction('revertWorkEntry', z.object({ assignmentId: idSchema, ...revertFields })),
   defineAction('saveAbsenceDraft', absenceSchema.extend({ revision: z.int().nonnegative() })),
   defineAction('submitAbsenceReport', absenceSchema),
-  defineAction('recordEnvelopeReceipt', receiptDetailsSchema.safeExtend(roomFields)),
+  defineAction(
+    'recordEnvelopeReceipt',
+    z.object({ ...roomFields, ...receiptFields }).check(requireDiscrepancyNotes),
+  ),
   defineAction('revertEnvelopeReceipt', z.object({ ...roomFields, ...revertFields })),
 ]);
 

@@ -1,12 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { palettes, type Colors } from './tokens';
 
-export function useSchemeName(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+export const ColorSchemeContext = createContext<keyof typeof palettes>('light');
 
 export function useColors(): Colors {
-  return palettes[useSchemeName()];
+  return palettes[useContext(ColorSchemeContext)];
 }
 
 /** Creates one style sheet per colour scheme, and returns a hook that selects the current one. */
@@ -18,6 +17,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     dark: StyleSheet.create(buildStyles(palettes.dark)),
   };
   return function useStyles() {
-    return sheets[useSchemeName()];
+    return sheets[useContext(ColorSchemeContext)];
   };
 }

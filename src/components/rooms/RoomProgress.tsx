@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+
+type Props = { label: string; value: number; total: number };
+
+export function RoomProgress({ label, value, total }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Text variant="small" color="neutral">
+        {label}
+      </Text>
+      <Text variant="heading">{t('rooms.progress', { value, count: total })}</Text>
+      <ProgressBar label={label} value={value} total={total} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', gap: spacing.xs, padding: spacing.gap },
+});

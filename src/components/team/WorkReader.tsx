@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Site } from '../../../domain/documents';
+import { formatSiteTime } from '../../../domain/siteTime';
+import type { RecordedScan, WorkScanner } from '../../hooks/useWorkScanner';
+import { describeRecordedEntry } from '../../hooks/workFeedback';
+import { formatStaffName } from '../../i18n/format';
+import { CheckIcon } from '../../theme/icons';
+import { ConfirmDialog } from '../layout/ConfirmDialog';
+import { BadgeReader } from '../reader/BadgeReader';
+import { HistoryRow } from '../reader/HistoryRow';
+import { Button } from '../ui/Button';
+import { UndoDialog } from './UndoDialog';
+
+type Props = {
+  scanner: WorkScanner;
+  site: Site;
+  title: string;
+  subtitle: string;
+  instruction: string;
+  header?: ReactNode;
+  /** Stops scanning and offers to leave. */
+  isComplete?: boolean;
+};
+
+/** The badge reader with the work log's history, undo and early-end confirmation. */
+export function WorkReader({ scanner, site, isComplete, ...readerProps }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [scanToUndo, setScanToUndo] = useState<RecordedScan>();
+  const { earlyEnd } = scanner;
+  return (
+    <>
+      <BadgeReader
+        {...readerProps}
+        feedback={scanner.feedback}
+        getKnownCodes={scanner.getKnownCodes}
+        onScan={scanner.handleScan}
+        paused={isComplete || earlyEnd !== undefined || scanToUndo !== undefined}
+        history={scanner.recentScans.map((scan) => {
+          const { title, detail } = describeRecordedEntry(t, scan.assignment, scan.entry, site);
+          const action = { label: t('team.undo.button'), onPress: () => setScanToUndo(scan) };
+          return (
+            <HistoryRow key={scan.entry.actionId} title={title} detail={detail} action={action} />
+          );
+        })}
+        footer={
+          isComplete ? (
+            <Button icon={CheckIcon} label={t('common.done')} onPress={navigation.goBack} />
+          ) : undefined
+        }
+      />
+      {scanToUndo && (
+        <UndoDialog
+          {...scanToUndo}
+          site={site}
+          onUndone={() => scanner.removeRecentScan(scanToUndo)}
+          onClose={() => setScanToUndo(undefined)}
+        />
+      )}
+      {earlyEnd && (
+        <ConfirmDialog
+          destructive
+          title={t('team.earlyEnd.title')}
+          message={t('team.earlyEnd.message', {
+            name: formatStaffName(t, earlyEnd.assignment),
+            time: formatSiteTime(earlyEnd.startAt, site.utcOffsetMinutes),
+          })}
+          confirmLabel={t('team.earlyEnd.confirm')}
+          cancelLabel={t('team.earlyEnd.cancel')}
+          onConfirm={() => scanner.confirmEarlyEnd(earlyEnd.assignment)}
+          onClose={scanner.dismissEarlyEnd}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { CircleAlertIcon } from '../../theme/icons';
+import { createThemedStyles } from '../../theme/styles';
+import { radius, size, spacing } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+type Props = { label?: string; hint?: string; error?: string; children: ReactNode };
+
+/** A form control with its label above it, and its error and hint below. */
+export function Field({ label, hint, error, children }: Props) {
+  useAnnouncement(error);
+  return (
+    <Column gap="xs">
+      {label !== undefined && <Text variant="captionStrong">{label}</Text>}
+      {children}
+      {error !== undefined && (
+        <Row gap="xs" role="alert">
+          <Icon source={CircleAlertIcon} color="error" size={16} />
+          <Text variant="caption" color="error">
+            {error}
+          </Text>
+        </Row>
+      )}
+      {hint !== undefined && (
+        <Text variant="small" color="neutral">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export const useFieldStyles = createThemedStyles((colors) => ({
+  box: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+}));

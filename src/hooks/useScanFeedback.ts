@@ -1,0 +1,41 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Vibration } from 'react-native';
+import type { ActionErrorCode } from '../../domain/actions/results';
+import type { IconComponent } from '../theme/icons';
+
+const REFUSAL_VIBRATION_PATTERN_MS = [0, 180, 90, 180];
+
+export type ScanFeedback = {
+  tone: 'success' | 'warning' | 'error';
+  title: string;
+  detail: string;
+  icon?: IconComponent;
+  action?: { label: string; onPress: () => void };
+};
+
+export type ScanFeedbackState = ReturnType<typeof useScanFeedback>;
+
+/** The result of the latest scan. Exam rooms are silent, so it is shown and felt but never heard. */
+export function useScanFeedback() {
+  const { t } = useTranslation();
+  const [latest, setLatest] = useState<ScanFeedback>();
+
+  function showFeedback(feedback: ScanFeedback) {
+    if (feedback.tone === 'success') {
+      void notificationAsync(NotificationFeedbackType.Success);
+    } else {
+      void notificationAsync(NotificationFeedbackType.Error);
+      // iOS disables haptics, though not the vibration motor, while the camera runs.
+      Vibration.vibrate(REFUSAL_VIBRATION_PATTERN_MS);
+    }
+    setLatest(feedback);
+  }
+
+  function showRefusal(errorCode: ActionErrorCode | 'storage_failed') {
+    showFeedback({ tone: 'error', title: t('reader.notSaved'), detail: t(`errors.${errorCode}`) });
+  }
+
+  return { latest, showFeedback, showRefusal, clearFeedback: () => setLatest(undefined) };
+}

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TEAM_ROLES } from '../../domain/permissions';
+import type { TeamMember } from '../../domain/team';
+import { LIST_PROPS, Screen } from '../components/layout/Screen';
+import { SiteHeader } from '../components/layout/SiteHeader';
+import { StaleDataNotice } from '../components/sync/CacheStatus';
+import { MissingDataState } from '../components/sync/MissingDataState';
+import { ContinuousScanButton } from '../components/team/ContinuousScanButton';
+import { TeamFilterBar } from '../components/team/TeamFilterBar';
+import { TeamRow } from '../components/team/TeamRow';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Column } from '../components/ui/Stack';
+import { useRefresh } from '../hooks/useRefresh';
+import { useSiteSelection } from '../hooks/useSiteSelection';
+import { useTeamFilters, type TeamFilters } from '../hooks/useTeamFilters';
+import { SearchXIcon, UsersIcon } from '../theme/icons';
+
+function EmptyTeam({
+  filters: { hasHiddenMatches, query, clearFilters },
+}: {
+  filters: TeamFilters;
+}) {
+  const { t } = useTranslation();
+  const unfilteredCause = query === '' ? 'noMembers' : 'noMatch';
+  const cause = hasHiddenMatches ? 'filtered' : unfilteredCause;
+  return (
+    <EmptyState
+      icon={cause === 'noMembers' ? UsersIcon : SearchXIcon}
+      title={t(`team.empty.${cause}.title`)}
+      message={t(`team.empty.${cause}.message`)}
+    >
+      {hasHiddenMatches && (
+        <Button variant="secondary" label={t('team.clearFilters')} onPress={clearFilters} />
+      )}
+    </EmptyState>
+  );
+}
+
+export function TeamScreen() {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  const selection = useSiteSelection(TEAM_ROLES);
+  const filters = useTeamFilters(selection);
+  const site = selection.loadedSite;
+  const renderMember = useCallback(
+    ({ item }: { item: TeamMember }) =>
+      site ? <TeamRow assignment={item.assignment} site={site} /> : null,
+    [site],
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      footer={site && <ContinuousScanButton siteId={site.id} shift={filters.shift} />}
+    >
+      <FlashList
+        {...LIST_PROPS}
+        {...refresh}
+        data={site ? filters.visibleMembers : []}
+        keyExtractor={({ assignment }) => assignment.id}
+        renderItem={renderMember}
+        ListHeaderComponent={
+          <Column gap="sm">
+            <SiteHeader title={t('team.title')} selection={selection} />
+            {site && <StaleDataNotice site={site} />}
+            {site && <TeamFilterBar shifts={selection.shifts} filters={filters} />}
+          </Column>
+        }
+        ListEmptyComponent={site ? <EmptyTeam filters={filters} /> : <MissingDataState />}
+      />
+    </Screen>
+  );
+}
