@@ -1,0 +1,19 @@
+import { createServices } from '../src/lib/createServices';
+import type { SecureStorage } from '../src/lib/services';
+import { connectEmulators } from './connectEmulators';
+import { DEMO_FIREBASE_OPTIONS, type EmulatorAddress } from './constants';
+import { createFakeMediaStore } from './fakes/fakeMediaStore';
+import { createFakePushService } from './fakes/fakePushService';
+
+/** The production services, connected to the emulators, with fakes for push and media. */
+export function createDevServices(address: EmulatorAddress, secureStorage: SecureStorage) {
+  return {
+    ...createServices({
+      firebaseOptions: DEMO_FIREBASE_OPTIONS,
+      secureStorage,
+      onFirebaseInitialized: (clients) => connectEmulators(clients, address),
+    }),
+    pushService: createFakePushService(),
+    mediaStore: createFakeMediaStore(),
+  };
+}
