@@ -71,8 +71,10 @@ service cloud.firestore {
       allow read: if isStaff() && siteId in getGrant().sites;
     }
 
+    // An assignment that names a missing room must not fail the query for the other rooms.
     match /rooms/{roomId} {
-      allow read: if isStaff() && (resource == null || resource.data.siteId in getGrant().sites);
+      allow read: if isStaff() && (resource.data.siteId in getGrant().sites
+        || !exists(/databases/$(database)/documents/rooms/$(roomId)));
     }
 
     match /assignments/{assignmentId} {

@@ -1,35 +1,24 @@
 import { chunk, forEachAsync, uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { assignmentSchema, type StaffUser } from '../../domain/documents';
-import type { FirebaseDependencies } from '../dependencies';
+import { assignmentSchema, staffUserSchema } from '../../domain/documents';
+import type { SyncDependencies } from '../dependencies';
 import { isWriteConflict } from '../firestore/optimisticWrites';
-import { parseSnapshot, type MalformedDocumentHandler } from '../firestore/parseSnapshot';
+import { parseSnapshot } from '../firestore/parseSnapshot';
 import { findDocumentsByField, readDocumentsById } from '../firestore/readDocuments';
 import { logError } from '../logError';
-import {
-  accountOwnerSchema,
-  hasPasswordProvider,
-  MAX_ACCOUNTS_PER_CALL,
-  syncAuthAccounts,
-} from './authAccounts';
+import { syncAuthAccounts, type AccountResult } from './authAccounts';
 import { planDerivedWrites, type PlannedWrite, type SourceData } from './derivedWrites';
 
 const MAX_PASSES = 10;
 const WRITE_BATCH_SIZE = 500;
 const WRITE_OPTIONS = { concurrency: 4 };
 
-type SyncDependencies = FirebaseDependencies & {
-  onMalformed?: MalformedDocumentHandler;
-  /** Receives the number of staff users checked so far in the current pass. */
-  onProgress?(checkedCount: number): void;
-};
-
 async function readSourceData(
   { database, onMalformed }: SyncDependencies,
   staffIds: ReadonlySet<string>,
 ): Promise<SourceData> {
   const readStaffUsers = (ids: string[]) =>
-    readDocumentsById(database.collection('staffUsers'), accountOwnerSchema, ids, onMalformed);
+    readDocumentsById(database.collection('staffUsers'), staffUserSchema, ids, onMalformed);
   const [users, assignments] = await Promise.all([
     readStaffUsers([...staffIds]),
     findDocumentsByField(
@@ -54,25 +43,23 @@ async function readSourceData(
   };
 }
 
-async function syncAccounts(dependencies: SyncDependencies, staffUsers: readonly StaffUser[]) {
-  const passwordWrites: PlannedWrite[] = [];
-  const staffIdsWithoutAccount: string[] = [];
-  let accountChangeCount = 0;
+function planPasswordWrites(database: Firestore, accounts: readonly AccountResult[]) {
+  return accounts.flatMap(({ staffUser, status }): PlannedWrite[] => {
+    const hasPassword = status === 'withPassword';
+    if (hasPassword === staffUser.hasPassword) return [];
+    const reference = database.collection('staffUsers').doc(staffUser.id);
+    return [(batch) => batch.update(reference, { hasPassword })];
+  });
+}
 
-  for (const [pageIndex, page] of chunk(staffUsers, MAX_ACCOUNTS_PER_CALL).entries()) {
-    const { accounts, changeCount } = await syncAuthAccounts(dependencies, page);
-    accountChangeCount += changeCount;
-    dependencies.onProgress?.(pageIndex * MAX_ACCOUNTS_PER_CALL + page.length);
-    for (const staffUser of page) {
-      const account = accounts.get(staffUser.authId);
-      if (!account) staffIdsWithoutAccount.push(staffUser.id);
-      const hasPassword = account !== undefined && hasPasswordProvider(account);
-      if (hasPassword === staffUser.hasPassword) continue;
-      const reference = dependencies.database.collection('staffUsers').doc(staffUser.id);
-      passwordWrites.push((batch) => batch.update(reference, { hasPassword }));
-    }
+function reportEmailConflicts(accounts: readonly AccountResult[]): string[] {
+  const staffIds = accounts
+    .filter(({ status }) => status === 'emailConflict')
+    .map(({ staffUser }) => staffUser.id);
+  for (const staffId of staffIds) {
+    logError('No Auth account created: another staff user has the same email', { staffId });
   }
-  return { passwordWrites, staffIdsWithoutAccount, accountChangeCount };
+  return staffIds;
 }
 
 /** A batch that loses to a concurrent write is dropped: the next pass plans it from fresh data. */
@@ -106,20 +93,15 @@ export async function syncDerivedData(
   const uniqueStaffIds = new Set(staffIds);
   for (let passIndex = 0; passIndex < MAX_PASSES; passIndex++) {
     const source = await readSourceData(dependencies, uniqueStaffIds);
-    const [derivedWrites, { passwordWrites, staffIdsWithoutAccount, accountChangeCount }] =
-      await Promise.all([
-        planDerivedWrites(source),
-        syncAccounts(dependencies, source.accountOwners),
-      ]);
-    const writes = [...derivedWrites, ...passwordWrites];
-
-    if (writes.length === 0 && accountChangeCount === 0) {
-      for (const staffId of staffIdsWithoutAccount) {
-        logError('No Auth account created: another staff user has the same email', { staffId });
-      }
-      return { emailConflictStaffIds: staffIdsWithoutAccount };
+    const [derivedWrites, accounts] = await Promise.all([
+      planDerivedWrites(source),
+      syncAuthAccounts(dependencies, source.accountOwners),
+    ]);
+    const writes = [...derivedWrites, ...planPasswordWrites(source.database, accounts)];
+    if (writes.length === 0 && accounts.every(({ status }) => status !== 'changed')) {
+      return { emailConflictStaffIds: reportEmailConflicts(accounts) };
     }
-    await commitWrites(dependencies.database, writes);
+    await commitWrites(source.database, writes);
   }
   throw new Error(
     `Derived data of ${uniqueStaffIds.size} staff users still differs after ${MAX_PASSES} passes`,

@@ -62,6 +62,7 @@ export async function findDocumentsByField<Document>(
   };
 
   if (await shouldScan(collection, values.size)) {
+    // The SDK declares a byte stream, but emits snapshots.
     const snapshots: AsyncIterable<unknown> = collection.stream();
     for await (const snapshot of snapshots as AsyncIterable<QueryDocumentSnapshot>) {
       if (fields.some((field) => values.has(snapshot.get(field)))) addDocument(snapshot);

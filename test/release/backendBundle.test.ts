@@ -74,8 +74,8 @@ describe('the built backend, outside the checkout', () => {
 
   it('binds each secret to exactly the functions that read it', () => {
     expect(
-      mapValues(declarations.endpoints, ({ secretEnvironmentVariables = [] }) =>
-        secretEnvironmentVariables.map(({ key }) => key),
+      mapValues(declarations.endpoints, ({ secretEnvironmentVariables }) =>
+        (secretEnvironmentVariables ?? []).map(({ key }) => key),
       ),
     ).toEqual({
       requestAccessCode: ['ACCESS_CODE_HMAC_KEY'],

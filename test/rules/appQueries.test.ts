@@ -115,6 +115,16 @@ describe("the app's queries", () => {
 });
 
 describe('firestore.indexes.json', () => {
+  it.each([
+    ['checkIns', 'assignmentId'],
+    ['workLogs', 'assignmentId'],
+    ['staffGrants', 'staffId'],
+    ['actionLog', 'status'],
+    ...[...RECORD_COLLECTIONS, 'actionLog'].map((collection) => [collection, 'eventId']),
+  ])('indexes %s.%s, which the server queries', (collection, field) => {
+    expect(isIndexed(collection, field)).toBe(true);
+  });
+
   it.each([...RECORD_COLLECTIONS, 'actionLog', 'accessCodes', 'accessCodeRequests'])(
     'indexes no increasing timestamp of %s',
     (collection) => {

@@ -87,7 +87,7 @@ describe.each(MATRIX)(
   ({ collection, id, filters, readers, listReaders = readers }) => {
     const path = `${collection}/${id}`;
 
-    it(`allows get to [${readers.join(', ')}]`, async () => {
+    it('allows get only to readers', async () => {
       expect(await findReaders(path)).toEqual(readers);
     });
 

@@ -88,12 +88,13 @@ describe('syncActions authorization', () => {
     ]);
   });
 
-  it('rejects ids that contain a slash', async () => {
+  it('rejects ids that are not one Firestore path segment', async () => {
     const { members, ids, actions, sendActions, readCollection } = await createIsolatedBackend();
     const batch = [
       { ...actions.recordWorkStart(), id: 'a/b/c' },
       actions.recordWorkStart(0, { assignmentId: `${members.proctor.assignment.id}/` }),
       actions.recordEnvelopeReceipt(0, { roomId: `../rooms/${ids.room}` }),
+      actions.recordEnvelopeReceipt(0, { roomId: '__a\nb__' }),
     ];
 
     const { results } = await sendActions(members.supervisor, batch);
@@ -101,7 +102,7 @@ describe('syncActions authorization', () => {
     expect(results).toEqual(
       batch.map(({ id }) => ({ id, status: 'rejected', errorCode: 'invalid_action' })),
     );
-    expect(await readCollection('actionLog')).toHaveLength(3);
+    expect(await readCollection('actionLog')).toHaveLength(batch.length);
   });
 
   it('replays a result without the record once the caller may no longer read it', async () => {

@@ -165,7 +165,7 @@ describe('syncDerivedData', () => {
     const { database, members, syncMembers, readDocument } = await createIsolatedBackend();
     const { proctor, supervisor } = members;
     await database.doc(`staffUsers/${proctor.id}`).delete();
-    await database.doc(`staffUsers/${supervisor.id}`).update({ email: 'not an email' });
+    await database.doc(`staffUsers/${supervisor.id}`).update({ active: 'yes' });
     await database.doc(`staffUsers/${proctor.cpf}`).set({ cpf: Number(proctor.cpf) });
 
     await syncMembers(proctor, supervisor, { id: proctor.cpf });
@@ -175,7 +175,7 @@ describe('syncDerivedData', () => {
     expect(write).toHaveBeenCalledWith(
       expect.objectContaining({
         path: `staffUsers/${supervisor.id}`,
-        issues: 'email: email_invalid',
+        issues: expect.stringMatching(/^active:/),
       }),
     );
     expect(JSON.stringify(vi.mocked(write).mock.calls)).not.toContain(proctor.cpf);
@@ -214,6 +214,26 @@ describe('syncDerivedData accounts', () => {
     await expect(auth.getUser(proctor.authId)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
+  });
+
+  it('reports an unusable email, and keeps the name that supervisors search', async () => {
+    const { database, members, syncMembers, readDocument } = await createIsolatedBackend();
+    const { id, name, assignment } = members.proctor;
+    await database.doc(`staffUsers/${id}`).update({ email: 'sem e-mail' });
+
+    await syncMembers({ id });
+
+    expect(await readDocument(`assignments/${assignment.id}`)).toMatchObject({ staffName: name });
+    expect(write).toHaveBeenCalledWith(
+      expect.objectContaining({ path: `staffUsers/${id}`, issues: 'email: email_invalid' }),
+    );
+  });
+
+  it('reports no conflict when a concurrent call creates the account first', async () => {
+    const { auth, members, syncMembers } = await createIsolatedBackend();
+    vi.spyOn(auth, 'getUsers').mockResolvedValueOnce({ users: [], notFound: [] });
+
+    expect(await syncMembers(members.proctor)).toEqual({ emailConflictStaffIds: [] });
   });
 
   it('exchanges two emails that the back office edits one after the other', async () => {
