@@ -23,7 +23,7 @@ export type Locale = z.infer<typeof localeSchema>;
 export const idSchema = z
   .string()
   .max(400)
-  .regex(/^(?!\.\.?$|__.*__$)[^/]+$/);
+  .regex(/^(?!\.\.?$|__.*__$)[^/]+$/s);
 
 /** An ISO 8601 string, normalized to UTC with milliseconds so that string order is time order. */
 export const isoInstantSchema = z.iso

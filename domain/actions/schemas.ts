@@ -51,7 +51,7 @@ export const requireDiscrepancyNotes = z.refine<{ discrepancy: boolean; notes: s
   },
 );
 
-const actionIdSchema = idSchema.max(100);
+export const actionIdSchema = idSchema.max(100);
 const roomFields = { roomId: idSchema, shift: shiftSchema };
 const revertFields = { actionId: actionIdSchema, reason: reasonSchema };
 
