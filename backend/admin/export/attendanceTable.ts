@@ -16,7 +16,7 @@ import { LOCATION_COLUMNS, sortByLocation } from './locationColumns';
 type AssignmentScope = Pick<Assignment, 'id' | 'siteId' | 'shift'>;
 
 function formatHolderStatus(assignment: Assignment | undefined, staffId: string): string {
-  if (!assignment) return 'Escala excluída';
+  if (!assignment) return 'Escala não encontrada';
   return assignment.staffId === staffId ? STATUS_LABELS[assignment.status] : 'Substituído';
 }
 

@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
+import { getShiftEnd } from '../../../domain/checkInWindow';
 import { formatCpf } from '../../../domain/cpf';
 import type { Assignment } from '../../../domain/documents';
+import { formatSiteTime } from '../../../domain/siteTime';
 import { groupToMap } from '../groupToMap';
 import { formatRoom, formatSite } from '../labels';
 import { createRowError } from '../roster/rowError';
@@ -26,11 +28,11 @@ function createSupervisorTest({ planned }: PlanContext) {
     supervisorKeys.has(getKey(assignment.supervisorId, assignment));
 }
 
-export function checkSupervisors(context: PlanContext, listed: readonly ListedAssignment[]): void {
+function checkSupervisors(context: PlanContext, listed: readonly ListedAssignment[]): void {
   const hasValidSupervisor = createSupervisorTest(context);
   for (const { row, assignment } of listed) {
     const { supervisorCpf } = row;
-    if (!supervisorCpf || supervisorCpf === row.cpf || assignment.status === 'cancelled') continue;
+    if (!supervisorCpf || supervisorCpf === row.cpf) continue;
     if (hasValidSupervisor(assignment) || context.roster.invalidRowCpfs.has(supervisorCpf))
       continue;
     const message = `is not a supervisor or coordinator of ${formatSite(row)} in the ${assignment.shift} shift`;
@@ -38,11 +40,34 @@ export function checkSupervisors(context: PlanContext, listed: readonly ListedAs
   }
 }
 
-export function checkBadgeCodes(context: PlanContext, listed: readonly ListedAssignment[]): void {
+function checkRoomSupervisors({ errors }: PlanContext, listed: readonly ListedAssignment[]): void {
+  for (const { row, assignment } of listed) {
+    if (assignment.role === 'room_supervisor' && assignment.roomId === null) {
+      errors.push(createRowError(row, 'roomLabel', '', 'a room supervisor needs a room'));
+    }
+  }
+}
+
+function checkArrivalTimes(
+  { planned, errors }: PlanContext,
+  listed: readonly ListedAssignment[],
+): void {
+  for (const { row, assignment } of listed) {
+    const site = planned.sites.get(assignment.siteId);
+    if (!site) continue;
+    const shiftEnd = getShiftEnd(planned.event, site, assignment.shift);
+    if (assignment.arrivalTime < shiftEnd) continue;
+    const endTime = formatSiteTime(shiftEnd, site.utcOffsetMinutes);
+    const message = `is not before the end of the ${assignment.shift} shift, ${endTime} at the site`;
+    errors.push(createRowError(row, 'arrivalTime', row.arrivalTime, message));
+  }
+}
+
+function checkBadgeCodes(context: PlanContext, listed: readonly ListedAssignment[]): void {
   const { planned, errors } = context;
   const holdersByCode = groupToMap(filterInForce(planned.assignments), (item) => item.badgeCode);
   for (const { row, assignment } of listed) {
-    if (!row.badgeCode || assignment.status === 'cancelled') continue;
+    if (!row.badgeCode) continue;
     const otherId = holdersByCode
       .get(assignment.badgeCode)
       ?.find(({ staffId }) => staffId !== assignment.staffId)?.staffId;
@@ -50,6 +75,15 @@ export function checkBadgeCodes(context: PlanContext, listed: readonly ListedAss
     const message = `is also the badge code of ${planned.staffUsers.get(otherId)?.name ?? otherId}`;
     errors.push(createRowError(row, 'badgeCode', row.badgeCode, message));
   }
+}
+
+/** Adds an error to `context` for each listed assignment that could not be worked as planned. */
+export function checkAssignments(context: PlanContext, listed: readonly ListedAssignment[]): void {
+  const inForce = listed.filter(({ assignment }) => assignment.status !== 'cancelled');
+  checkSupervisors(context, inForce);
+  checkRoomSupervisors(context, inForce);
+  checkArrivalTimes(context, inForce);
+  checkBadgeCodes(context, inForce);
 }
 
 function findVacatedRoomWarnings({ stored, planned }: PlanContext): string[] {

@@ -107,7 +107,7 @@ export function planAssignments(
     const personRows = rowsByCpf.get(cpf);
     if (personRows) planPerson(staffId, personRows);
   }
-  return listed;
+  return listed.sort((left, right) => left.row.rowNumber - right.row.rowNumber);
 }
 
 /** Keeps an arrival at its wall-clock time when the event's date or the site's zone changes. */

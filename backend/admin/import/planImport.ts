@@ -3,7 +3,7 @@ import type { Assignment, ExamEvent } from '../../../domain/documents';
 import { SHIFTS } from '../../../domain/fields';
 import type { Roster } from '../roster/parseRoster';
 import { formatRowErrors } from '../roster/rowError';
-import { checkBadgeCodes, checkSupervisors, findWarnings } from './checkPlan';
+import { checkAssignments, findWarnings } from './checkPlan';
 import { planAssignments, planMissingAssignments, type ListedAssignment } from './planAssignments';
 import type { ImportOptions, PlanContext, RandomSource, StoredState } from './planContext';
 import { planLocations } from './planLocations';
@@ -100,8 +100,7 @@ export function planImport(
 
   const listed = planAssignments(context, planLocations(context), planStaffUsers(context));
   const missingCount = planMissingAssignments(context, listed);
-  checkSupervisors(context, listed);
-  checkBadgeCodes(context, listed);
+  checkAssignments(context, listed);
 
   const diffCollection = (name: Exclude<ImportedCollection, 'events'>) =>
     diffDocuments(planned[name].values(), (id) => stored[name].get(id));

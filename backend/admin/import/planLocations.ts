@@ -1,4 +1,4 @@
-import { isNil } from 'es-toolkit';
+import { compact, isNil, maxBy } from 'es-toolkit';
 import { getExpectedCandidates } from '../../../domain/absenceDraft';
 import { DEFAULT_UTC_OFFSET_MINUTES, type Room, type Site } from '../../../domain/documents';
 import { SHIFTS, type Shift } from '../../../domain/fields';
@@ -18,6 +18,17 @@ function getCompositeKey(...names: (string | null | undefined)[]): string {
 
 function getSiteKey({ city, school }: Pick<Site, 'city' | 'school'>): string {
   return getCompositeKey(city, school);
+}
+
+/** The most frequent spelling. The stored one wins a tie, so a one-row file respells nothing. */
+function chooseSpelling(
+  rows: RowGroup,
+  column: 'city' | 'school' | 'building' | 'floor' | 'roomLabel',
+  storedSpelling: string | undefined,
+): string {
+  const spellings = compact([storedSpelling, ...rows.map((row) => row[column])]);
+  const groups = [...groupToMap(spellings, (spelling) => spelling).values()];
+  return maxBy(groups, ({ length }) => length)?.[0] ?? '';
 }
 
 /** A state never resets the stored offset of a site that `FUSO` placed in the state's other zone. */
@@ -48,8 +59,8 @@ function planSite(context: PlanContext, rows: RowGroup, storedMatches: Site[] = 
   const site: Site = {
     id: storedSite?.id ?? context.generateId(),
     eventId: context.options.eventId,
-    city: row.city,
-    school: row.school,
+    city: chooseSpelling(rows, 'city', storedSite?.city),
+    school: chooseSpelling(rows, 'school', storedSite?.school),
     address:
       resolveSharedValue(context, rows, 'address', 'site', isSameName) ?? storedSite?.address ?? '',
     utcOffsetMinutes: resolveUtcOffsetMinutes(context, rows, storedSite),
@@ -82,7 +93,7 @@ function resolveExpectedCandidates(context: PlanContext, rows: RowGroup, shift: 
   return resolveSharedValue(context, sourceRows, 'expectedCandidates', 'room and shift');
 }
 
-function createRoom(context: PlanContext, rows: RowGroup, site: Site): Room {
+function buildNewRoomFields(context: PlanContext, rows: RowGroup, site: Site) {
   const requireCount = (column: 'capacity' | 'expectedCandidates') => {
     const count = rows.find((row) => !isNil(row[column]))?.[column];
     if (isNil(count)) {
@@ -94,9 +105,7 @@ function createRoom(context: PlanContext, rows: RowGroup, site: Site): Room {
   return {
     id: context.generateId(),
     siteId: site.id,
-    building: '',
-    floor: '',
-    label: '',
+
     capacity: requireCount('capacity'),
     expectedCandidates: requireCount('expectedCandidates'),
     expectedCandidatesByShift: null,
@@ -104,13 +113,12 @@ function createRoom(context: PlanContext, rows: RowGroup, site: Site): Room {
 }
 
 function planRoom(context: PlanContext, rows: RowGroup, site: Site, storedRoom?: Room): Room {
-  const [row] = rows;
-  const base = storedRoom ?? createRoom(context, rows, site);
+  const base = storedRoom ?? buildNewRoomFields(context, rows, site);
   const room: Room = {
     ...base,
-    building: row.building ?? base.building,
-    floor: row.floor ?? base.floor,
-    label: row.roomLabel ?? base.label,
+    building: chooseSpelling(rows, 'building', storedRoom?.building),
+    floor: chooseSpelling(rows, 'floor', storedRoom?.floor),
+    label: chooseSpelling(rows, 'roomLabel', storedRoom?.label),
     capacity: resolveSharedValue(context, rows, 'capacity', 'room') ?? base.capacity,
   };
   for (const shift of SHIFTS) {

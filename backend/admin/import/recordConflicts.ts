@@ -11,10 +11,10 @@ export type RecordConflict = {
   message: string;
 };
 
-const LOCATION_TYPES = [
-  { field: 'siteId', collection: 'sites', column: 'school', leadRole: 'coordinator' },
-  { field: 'roomId', collection: 'rooms', column: 'roomLabel', leadRole: 'room_supervisor' },
-] as const;
+const LOCATION_TYPES = {
+  sites: { field: 'siteId', column: 'school', leadRole: 'coordinator' },
+  rooms: { field: 'roomId', column: 'roomLabel', leadRole: 'room_supervisor' },
+} as const;
 
 /**
  * A roster has no ids, so a rename looks like people leaving for a new site or room. It counts as a
@@ -23,8 +23,9 @@ const LOCATION_TYPES = [
 function findRenames(
   { stored, planned }: PlanContext,
   listed: readonly ListedAssignment[],
-  { field, collection, column, leadRole }: (typeof LOCATION_TYPES)[number],
+  collection: keyof typeof LOCATION_TYPES,
 ): RecordConflict[] {
+  const { field, column, leadRole } = LOCATION_TYPES[collection];
   const leads = [...planned.assignments.values()].filter(
     ({ role, status }) => role === leadRole && status === 'confirmed',
   );
@@ -57,8 +58,10 @@ export function findRecordConflicts(
   context: PlanContext,
   listed: readonly ListedAssignment[],
 ): RecordConflict[] {
-  return [
-    ...findDateChange(context),
-    ...LOCATION_TYPES.flatMap((type) => findRenames(context, listed, type)),
-  ];
+  const siteRenames = findRenames(context, listed, 'sites');
+  const renamedSiteIds = new Set<string | undefined>(siteRenames.map(({ id }) => id));
+  const roomRenames = findRenames(context, listed, 'rooms').filter(
+    ({ id }) => !renamedSiteIds.has(context.stored.rooms.get(id)?.siteId),
+  );
+  return [...findDateChange(context), ...siteRenames, ...roomRenames];
 }
