@@ -40,17 +40,18 @@ export function createTimer(signal: AbortSignal) {
   function cancel() {
     clearTimeout(handle);
     handle = undefined;
+    signal.removeEventListener('abort', cancel);
   }
 
   /** Does nothing while a callback is pending. */
   function schedule(callback: () => void, delayMs: number) {
-    if (signal.aborted) return;
-    handle ??= setTimeout(() => {
-      handle = undefined;
+    if (signal.aborted || handle !== undefined) return;
+    signal.addEventListener('abort', cancel);
+    handle = setTimeout(() => {
+      cancel();
       callback();
     }, delayMs);
   }
 
-  signal.addEventListener('abort', cancel);
   return { schedule, cancel };
 }

@@ -1,4 +1,5 @@
-import { attemptAsync, pick } from 'es-toolkit';
+import { attemptAsync, pick, throttle } from 'es-toolkit';
+import type { Action } from '../../../domain/actions/schemas';
 import type { CallableResponse } from '../../../domain/callables';
 import { isClockSkewExcessive } from '../../../domain/entries';
 import { MAX_BATCH_SIZE } from '../../../domain/limits';
@@ -7,6 +8,8 @@ import type { Services } from '../../lib/services';
 import { createTimer, getBackoffMs, runWithDeadline } from '../concurrency';
 import type { PendingAction } from '../types';
 import type { ActionQueue } from './actionQueue';
+
+export const DRAFT_UPLOAD_INTERVAL_MS = 15_000;
 
 export type SyncReply = CallableResponse<'syncActions'>;
 
@@ -24,6 +27,7 @@ type Options = {
 /** Uploads the queue in order. No failure removes an action, and there is no attempt limit. */
 export function createSyncLoop({ services, queue, signal, ...callbacks }: Options) {
   const retryTimer = createTimer(signal);
+  const uploadTimer = createTimer(signal);
   let activeRun: { controller: AbortController; completion: Promise<void> } | null = null;
   let batchSize = MAX_BATCH_SIZE;
   let failedRunCount = 0;
@@ -124,6 +128,9 @@ export function createSyncLoop({ services, queue, signal, ...callbacks }: Option
     activeRun = null;
   }
 
+  // The zero delay lets the screen show the result of a scan before the request is encoded.
+  const scheduleRun = () => uploadTimer.schedule(() => hasWork() && run(), 0);
+  const scheduleDraftRun = throttle(scheduleRun, DRAFT_UPLOAD_INTERVAL_MS, { signal });
   const hasWork = () => queue.getPending().length > 0 || hasRequestFailed || clockSample === null;
   signal.addEventListener('abort', abortRun);
 
@@ -134,6 +141,11 @@ export function createSyncLoop({ services, queue, signal, ...callbacks }: Option
       isFailing,
       clockSkewMs: clockSample?.skewMs ?? null,
     }),
+    /** Drafts are already durable and replace each other, so their uploads are coalesced. */
+    scheduleUpload(actions: readonly Action[]) {
+      if (actions.every(({ type }) => type === 'saveAbsenceDraft')) scheduleDraftRun();
+      else scheduleRun();
+    },
     retryNow() {
       if (hasRequestFailed) void run();
     },

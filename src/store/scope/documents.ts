@@ -1,4 +1,3 @@
-import { hashKey } from '@tanstack/react-query';
 import type { ScopeCollection, ScopeData, ScopeDocuments } from '../../../domain/scopeData';
 import type { DatabaseQuery } from '../../lib/queries';
 
@@ -21,7 +20,7 @@ export function getVersion(document: ScopeDocument | undefined): number {
 }
 
 export function getQueryKey({ collection, filters }: DatabaseQuery): string {
-  return hashKey([collection, filters]);
+  return JSON.stringify([collection, filters]);
 }
 
 export function createQueryPredicate({ filters }: DatabaseQuery) {

@@ -34,7 +34,7 @@ export async function openScopeCache({ storage, queryClient, staffId, signal, on
   let failedFlushCount = 0;
   let ownAssignments: readonly Assignment[] = [];
 
-  function updateData(changes: readonly DocumentChange[], previous = getData()) {
+  function updateData(changes: readonly DocumentChange[], previous: ScopeData) {
     const copies: Partial<Record<ScopeCollection, Map<string, ScopeDocument>>> = {};
     for (const { collection, id, document } of changes) {
       const copy = (copies[collection] ??= new Map<string, ScopeDocument>(previous[collection]));
@@ -49,7 +49,7 @@ export async function openScopeCache({ storage, queryClient, staffId, signal, on
   }
 
   updateData(await cacheStorage.restoreOwnPartition(), emptyData);
-  let metadata: CacheMetadata = { ...cacheStorage.getStoredMetadata(), loadedSiteIds: [] };
+  let metadata = cacheStorage.getStoredMetadata();
 
   function scheduleFlush(delayMs = FLUSH_DELAY_MS) {
     flushTimer.schedule(() => void flush().catch(noop), delayMs);
@@ -89,17 +89,18 @@ export async function openScopeCache({ storage, queryClient, staffId, signal, on
 
     /** Must complete before any change is applied. */
     async restoreSites() {
-      updateData(await cacheStorage.restoreShards());
+      updateData(await cacheStorage.restoreShards(), getData());
       metadata = cacheStorage.getStoredMetadata();
     },
 
     applyChanges(changes: readonly DocumentChange[]) {
+      if (changes.length === 0) return;
       const data = getData();
       const getPrevious = ({ collection, id }: DocumentChange) => data[collection].get(id);
       const effective = changes.filter((change) => !isEqual(getPrevious(change), change.document));
       if (effective.length === 0) return;
       effective.forEach((change) => cacheStorage.stageChange(change, getPrevious(change)));
-      updateData(effective);
+      updateData(effective, data);
       scheduleFlush();
     },
 

@@ -1,4 +1,4 @@
-import { intersection, isEqual, union, uniq } from 'es-toolkit';
+import { difference, intersection, isEqual, union, uniq } from 'es-toolkit';
 import { staffGrantSchema, staffUserSchema, type StaffUser } from '../../../domain/documents';
 import type { DatabaseQuery, ScopeQuery } from '../../lib/queries';
 import type { RawDocument, Services } from '../../lib/services';
@@ -31,9 +31,10 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
   const requestedSiteIds = new Set<string>();
   const malformedAccountDocuments = { staffUser: false, grant: false };
   let plan: Record<'permitted' | 'current' | 'subscribed', ScopeQuery[]> | null = null;
+  let plannedAssignments = cache.getOwnAssignments();
 
   const writer = createScopeWriter(cache);
-  const pool = createListenerPool(database, signal, reconcile);
+  const pool = createListenerPool(database, signal, updateProgress);
   const connection = createConnection({
     services,
     pool,
@@ -42,7 +43,7 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
       [...writer.getResults()].flatMap(([key, result]) =>
         result.hasAllNamedDocuments() ? [key] : [],
       ),
-    onHeartbeat: reconcile,
+    onHeartbeat: refreshPlan,
     onLive: options.onLive,
     onChange: options.onChange,
   });
@@ -81,9 +82,8 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
 
   function updatePlan() {
     const { grant, cachedQueryKeys } = cache.getMetadata();
-    const permitted = grant
-      ? queries.buildScopeQueries(grant, cache.getOwnAssignments(), getNow())
-      : [];
+    plannedAssignments = cache.getOwnAssignments();
+    const permitted = grant ? queries.buildScopeQueries(grant, plannedAssignments, getNow()) : [];
     const current = permitted.filter(({ siteId }) => siteId === null || isCurrentSite(siteId));
     const requested = permitted.filter(({ siteId }) => siteId && requestedSiteIds.has(siteId));
     const subscribed = union(current, requested);
@@ -106,6 +106,11 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
     ]);
   }
 
+  /** Omits a site where the user has no team or room, and therefore nothing to load. */
+  function listQueriedSiteIds(): string[] {
+    return uniq(plan?.permitted.flatMap(({ siteId }) => siteId ?? []) ?? []);
+  }
+
   /** An event, site or room that cannot be read does not keep the rest of its group loading. */
   function isGroupLoaded(siteId: string | null): boolean {
     const isUnavailable = (query: ScopeQuery) =>
@@ -116,13 +121,13 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
   }
 
   /** A loaded group stays loaded, so that a grant change never hides what is already cached. */
-  function reconcile() {
+  function updateProgress() {
     if (signal.aborted) return;
-    updatePlan();
-    const { grant, hasOwnAssignments, loadedSiteIds, updatedAt } = cache.getMetadata();
+    if (plannedAssignments !== cache.getOwnAssignments()) updatePlan();
+    const { hasOwnAssignments, loadedSiteIds, updatedAt } = cache.getMetadata();
     cache.updateMetadata({
       hasOwnAssignments: hasOwnAssignments || (isCached(grantQuery) && isGroupLoaded(null)),
-      loadedSiteIds: Object.keys(grant?.sites ?? {}).filter(
+      loadedSiteIds: listQueriedSiteIds().filter(
         (siteId) => loadedSiteIds.includes(siteId) || isGroupLoaded(siteId),
       ),
       updatedAt: connection.isLive() ? getNow() : updatedAt,
@@ -130,8 +135,15 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
     connection.updateStatus();
   }
 
+  function refreshPlan() {
+    if (!signal.aborted) updatePlan();
+    updateProgress();
+  }
+
   function getStatus(): ScopeStatus {
-    const { hasOwnAssignments, loadedSiteIds, updatedAt } = cache.getMetadata();
+    const { grant, hasOwnAssignments, loadedSiteIds, updatedAt } = cache.getMetadata();
+    const grantedSiteIds = grant && plan && hasOwnAssignments ? Object.keys(grant.sites) : [];
+    const loadingSiteIds = difference(listQueriedSiteIds(), loadedSiteIds);
     const isStored = (query: DatabaseQuery) =>
       cache.getStoredQueryKeys().includes(getQueryKey(query));
     const malformedPaths = [...writer.getResults().values()].flatMap((result) =>
@@ -139,7 +151,7 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
     );
     return {
       hasOwnAssignments,
-      loadedSiteIds,
+      loadedSiteIds: difference(grantedSiteIds, loadingSiteIds),
       updatedAt,
       isReadyOffline: plan !== null && [grantQuery, ...plan.current].every(isStored),
       hasError: pool.hasStatus('failed'),
@@ -155,7 +167,7 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
     applyReplyRecords: writer.applyReplyRecords,
     loadSite(siteId: string) {
       requestedSiteIds.add(siteId);
-      reconcile();
+      refreshPlan();
     },
   };
 }

@@ -25,6 +25,8 @@ type AuthCommands = Pick<
 >;
 
 async function fetchStaffUser({ database, queries }: Services, authId: string): Promise<StaffUser> {
+  // The network has just answered, but the SDK may still be in backoff from an earlier session.
+  database.reconnect().catch(noop);
   let unsubscribe: Unsubscribe = noop;
   const result = new Promise<readonly RawDocument[]>((resolve, reject) => {
     unsubscribe = database.subscribe(queries.buildStaffUserQuery(authId), {

@@ -1,10 +1,9 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ActionContext } from '../../../domain/actions/outcome';
 import type { StaffUser } from '../../../domain/documents';
 import type { EncryptedStorage, Services } from '../../lib/services';
-import { createSerialExecutor, createTimer } from '../concurrency';
+import { createSerialExecutor } from '../concurrency';
 import { EMPTY_USER_STATE, type UserState } from '../initialState';
 import { describeSubject, toSettledAction } from '../queue/actionDetails';
 import { openActionQueue } from '../queue/actionQueue';
@@ -14,8 +13,6 @@ import { createSyncLoop, type SyncReply } from '../queue/syncLoop';
 import { openScopeCache } from '../scope/scopeCache';
 import { createScopeSubscriptions } from '../scope/scopeSubscriptions';
 import type { AppStore, EnqueueResult } from '../types';
-
-export const DRAFT_UPLOAD_INTERVAL_MS = 15_000;
 
 type Options = {
   services: Services;
@@ -69,14 +66,6 @@ export async function openUserSession({ services, storage, signal, ...options }:
     onRecover: scope.connection.reconnectIfStale,
     onChange: publish,
   });
-  const uploadTimer = createTimer(signal);
-  // The zero delay lets the screen show the result of a scan before the request is encoded.
-  const scheduleUpload = () => uploadTimer.schedule(syncLoop.run, 0);
-  const scheduleDraftUpload = throttle(
-    () => queue.getPending().length > 0 && scheduleUpload(),
-    DRAFT_UPLOAD_INTERVAL_MS,
-    { signal },
-  );
   let overlayInputs: unknown[] = [];
   let scopeStatus = EMPTY_USER_STATE.scopeStatus;
 
@@ -96,9 +85,10 @@ export async function openUserSession({ services, storage, signal, ...options }:
   function publish(): void {
     if (signal.aborted) return;
     const { grant } = cache.getMetadata();
+    const cachedData = cache.getData();
     // The pending actions are not an input: `enqueue` extends the overlay with each new one.
-    const inputs = [cache.getData(), grant, queue.getSettled()];
-    if (!shallow(inputs, overlayInputs)) overlay.rebuild(cache.getData(), queue.getPending());
+    const inputs = [cachedData, grant, queue.getSettled()];
+    if (!shallow(inputs, overlayInputs)) overlay.rebuild(cachedData, queue.getPending());
     overlayInputs = inputs;
     scopeStatus = replaceEqualDeep(scopeStatus, scope.getStatus());
     const { isFailing, ...syncStatus } = syncLoop.getStatus();
@@ -148,8 +138,7 @@ export async function openUserSession({ services, storage, signal, ...options }:
     }
     overlay.extend(actions);
     publish();
-    if (actions.every(({ type }) => type === 'saveAbsenceDraft')) scheduleDraftUpload();
-    else scheduleUpload();
+    syncLoop.scheduleUpload(actions);
     return { status: 'queued', actions };
   }
 
