@@ -5,7 +5,6 @@ import { mkdtemp, open, readFile, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { attempt } from 'es-toolkit';
-import { countFunctionLoads } from './firebaseProject';
 import type { StackAddress } from './stackAddress';
 import { waitUntil } from './waitUntil';
 
@@ -16,6 +15,7 @@ const STOP_TIMEOUT_MS = 30_000;
 /** The Functions emulator starts one process per concurrent invocation; its default limit is 50. */
 const MAX_PARALLEL_INVOCATIONS = 4;
 
+const FUNCTIONS_LOADED_MESSAGE = 'Loaded functions definitions from source';
 const READY_FILE_NAME = 'ready';
 
 /**
@@ -76,10 +76,12 @@ export async function startEmulatorProcess(
       timeoutMs: START_TIMEOUT_MS,
     });
     signal?.throwIfAborted();
-    if (hasExited() || (emulators.includes('functions') && !(await countFunctionLoads(stack)))) {
-      throw new Error(
-        `The Firebase emulators failed to start:\n${await readFile(logFile, 'utf8')}`,
-      );
+    // The CLI keeps running after it fails to load the backend.
+    const logText = await readFile(logFile, 'utf8');
+    const lacksFunctions =
+      emulators.includes('functions') && !logText.includes(FUNCTIONS_LOADED_MESSAGE);
+    if (hasExited() || lacksFunctions) {
+      throw new Error(`The Firebase emulators failed to start:\n${logText}`);
     }
     return stop;
   } catch (error) {

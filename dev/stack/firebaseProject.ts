@@ -1,12 +1,11 @@
 import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildBackend } from '../../backend/buildBackend';
+import { runWithoutTriggers } from './emulatorControl';
 import { REPOSITORY_ROOT } from './paths';
 import type { StackAddress } from './stackAddress';
-import { waitUntil } from './waitUntil';
 
 const FUNCTIONS_DIRECTORY_NAME = 'functions';
-const FUNCTIONS_LOADED_MESSAGE = 'Loaded functions definitions from source';
 
 export const DEV_SECRETS = {
   SMTP_PASSWORD: 'dev-smtp-password',
@@ -67,11 +66,6 @@ export async function writeFirebaseProject(stack: StackAddress, bindHost: string
   );
 }
 
-/** The number of times that the Functions emulator has loaded the backend without an error. */
-export async function countFunctionLoads({ logFile }: StackAddress): Promise<number> {
-  return (await readFile(logFile, 'utf8')).split(FUNCTIONS_LOADED_MESSAGE).length - 1;
-}
-
 /** Rebuilds the backend and, if the bundle changed, waits until the running stack has loaded it. */
 export async function reloadBackend(stack: StackAddress): Promise<void> {
   const stagedBundle = path.join(stack.runDirectory, `staging-${process.pid}`, 'index.js');
@@ -79,9 +73,6 @@ export async function reloadBackend(stack: StackAddress): Promise<void> {
   await buildBackend(path.dirname(stagedBundle));
   if ((await readFile(stagedBundle)).equals(await readFile(loadedBundle))) return;
 
-  const loadCount = await countFunctionLoads(stack);
-  await copyFile(stagedBundle, loadedBundle);
-  await waitUntil(async () => (await countFunctionLoads(stack)) > loadCount, {
-    description: `the Functions emulator to reload (see ${stack.logFile})`,
-  });
+  // The emulator does not watch paths under a dot directory, but it reloads when triggers resume.
+  await runWithoutTriggers(stack, () => copyFile(stagedBundle, loadedBundle));
 }
