@@ -28,7 +28,12 @@ function transferAssignments(source: GeneratedSite, target: GeneratedSite): void
   for (const assignment of source.staff.flatMap(({ assignments }) => assignments)) {
     const holder = holders.get(assignment.staffId);
     const supervisorId = holders.get(assignment.supervisorId)?.id ?? null;
-    holder?.assignments.push({ ...assignment, staffId: holder.id, supervisorId });
+    holder?.assignments.push({
+      ...assignment,
+      staffId: holder.id,
+      badgeCode: holder.badgeCode,
+      supervisorId,
+    });
   }
 }
 

@@ -28,12 +28,9 @@ export function CameraSection({ controls: { camera, store }, dataset }: Props) {
       [({ staffId }) => staffId !== ownId, 'arrivalTime', 'staffName'],
     );
     return uniqBy([...scopeAssignments, ...demoAssignments], ({ badgeCode }) => badgeCode).map(
-      ({ staffId, staffName, badgeCode, eventId }) => ({
+      ({ staffId, staffName, badgeCode }) => ({
         text: badgeCode,
-        label:
-          staffId === ownId
-            ? `My badge, ${data.events.get(eventId)?.date ?? ''}`
-            : (staffName ?? staffId),
+        label: staffId === ownId ? 'My badge' : (staffName ?? staffId),
       }),
     );
   }

@@ -1,8 +1,8 @@
 import { startTransition, useActionState } from 'react';
 import { useStore } from 'zustand';
 import { formatCpf } from '../../domain/cpf';
-import type { AppStore } from '../../src/store/types';
 import { browserAddress } from '../browser/browserAddress';
+import type { DevControls } from '../browser/devControls';
 import type { TestLogin } from '../data/demoData';
 import { TEST_PASSWORD, type Person } from '../data/people';
 import { createInboxReader } from '../inboxReader';
@@ -11,13 +11,17 @@ export const INBOX_URL = `http://${browserAddress.host}:${browserAddress.ports.i
 
 const inbox = createInboxReader(() => INBOX_URL);
 
-async function switchUser(store: AppStore, { email, cpf, hasPassword }: Person): Promise<void> {
+async function switchUser(
+  { store, camera }: DevControls,
+  { email, cpf, hasPassword }: Person,
+): Promise<void> {
   const { session, pendingActions } = store.state.getState();
   if (
     pendingActions.length > 0 &&
     !window.confirm(`Sign out and discard ${pendingActions.length} unsent item(s)?`)
   )
     return;
+  camera.state.setState({ codes: [] });
   if (session.status === 'signedIn') await store.signOut();
   if (hasPassword) return store.signInWithPassword({ email, password: TEST_PASSWORD });
 
@@ -26,13 +30,13 @@ async function switchUser(store: AppStore, { email, cpf, hasPassword }: Person):
   await store.verifyAccessCode(await inbox.waitForAccessCode(email, mailCount));
 }
 
-type Props = { store: AppStore; logins: TestLogin[] };
+type Props = { controls: DevControls; logins: TestLogin[] };
 
-export function LoginSection({ store, logins }: Props) {
-  const session = useStore(store.state, (state) => state.session);
+export function LoginSection({ controls, logins }: Props) {
+  const session = useStore(controls.store.state, (state) => state.session);
   const [failure, signIn, isPending] = useActionState(
     (_previousFailure: string, member: Person) =>
-      switchUser(store, member).then(
+      switchUser(controls, member).then(
         () => '',
         (error: unknown) => `${member.email}: ${String(error)}`,
       ),

@@ -46,7 +46,7 @@ export function PanelRoot() {
         <summary>Dev panel</summary>
         {controls && (
           <>
-            <LoginSection store={controls.store} logins={demoData.logins} />
+            <LoginSection controls={controls} logins={demoData.logins} />
             <DeviceSection controls={controls} />
             <CameraSection controls={controls} dataset={demoData} />
           </>
