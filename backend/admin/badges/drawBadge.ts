@@ -4,9 +4,11 @@ import type { Badge } from './buildBadgeGroups';
 // Lengths are PDF points, relative to the badge's top left corner. A badge is 95 × 65 mm.
 
 export const BADGE_SIZE = { width: 270, height: 184 };
-export const REGULAR_FONT =
-  require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
-const BOLD_FONT = require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+export const FONTS = {
+  regular: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  bold: require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
+  monospace: 'Courier-Bold',
+};
 
 const COLORS = { primary: '#3538CD', text: '#101828', secondary: '#475467', border: '#98A2B3' };
 const PADDING = 12;
@@ -21,7 +23,12 @@ const DETAILS_WIDTH = QR_LEFT - PADDING;
 const MIN_FONT_SIZE = 6;
 
 type TextBox = { x: number; y: number; width: number; height: number };
-type TextStyle = { size: number; color: keyof typeof COLORS; isBold?: boolean; align?: 'center' };
+type TextStyle = {
+  size: number;
+  color: keyof typeof COLORS;
+  font?: keyof typeof FONTS;
+  align?: 'center';
+};
 
 export type BadgeHeading = { eventTitle: string; dateAndSite: string };
 
@@ -30,11 +37,14 @@ export function drawText(
   document: PDFKit.PDFDocument,
   text: string,
   { x, y, width, height }: TextBox,
-  { size, color, isBold, align }: TextStyle,
+  { size, color, font = 'regular', align }: TextStyle,
 ): void {
-  document.font(isBold ? BOLD_FONT : REGULAR_FONT).fillColor(COLORS[color]);
+  document.font(FONTS[font]).fillColor(COLORS[color]);
   for (let fontSize = size; fontSize >= MIN_FONT_SIZE; fontSize--) {
-    if (document.fontSize(fontSize).heightOfString(text, { width }) <= height) break;
+    // The unwrapped width settles most sizes without the much slower line breaking.
+    const minLineCount = Math.ceil(document.fontSize(fontSize).widthOfString(text) / width);
+    if (minLineCount * document.currentLineHeight(true) > height) continue;
+    if (minLineCount === 1 || document.heightOfString(text, { width }) <= height) break;
   }
   document.text(text, x, y, { width, height, align, ellipsis: true });
 }
@@ -67,7 +77,7 @@ export function drawBadge(document: PDFKit.PDFDocument, heading: BadgeHeading, b
     document,
     heading.eventTitle,
     { ...header, y: 10, height: 20 },
-    { size: 11, color: 'primary', isBold: true },
+    { size: 11, color: 'primary', font: 'bold' },
   );
   drawText(
     document,
@@ -81,7 +91,7 @@ export function drawBadge(document: PDFKit.PDFDocument, heading: BadgeHeading, b
     document,
     badge.name,
     { ...details, y: HEADER_HEIGHT + 8, height: 40 },
-    { size: 16, color: 'text', isBold: true },
+    { size: 16, color: 'text', font: 'bold' },
   );
   const height = 36 / badge.duties.length;
   for (const { role, shiftsAndRoom } of badge.duties) {
@@ -89,7 +99,7 @@ export function drawBadge(document: PDFKit.PDFDocument, heading: BadgeHeading, b
       document,
       role,
       { ...details, y: document.y + 5, height },
-      { size: 11, color: 'primary', isBold: true },
+      { size: 11, color: 'primary', font: 'bold' },
     );
     drawText(
       document,
@@ -102,9 +112,9 @@ export function drawBadge(document: PDFKit.PDFDocument, heading: BadgeHeading, b
   drawQrCode(document, badge.code);
   const codeBox = { x: QR_LEFT, y: QR_TOP + QR_SIZE, width: QR_SIZE, height: 16 };
   drawText(document, badge.code, codeBox, {
-    size: 10,
+    size: 12,
     color: 'text',
-    isBold: true,
+    font: 'monospace',
     align: 'center',
   });
 }

@@ -7,7 +7,7 @@ import type { ExamEvent } from '../../../domain/documents';
 import { formatSiteTime } from '../../../domain/siteTime';
 import type { ProgressHandler } from '../progress';
 import type { BadgeGroup } from './buildBadgeGroups';
-import { BADGE_SIZE, drawBadge, drawText, REGULAR_FONT } from './drawBadge';
+import { BADGE_SIZE, drawBadge, drawText, FONTS } from './drawBadge';
 
 const COLUMN_COUNT = 2;
 const ROW_COUNT = 4;
@@ -56,7 +56,7 @@ export async function renderBadges(
     size: 'A4',
     margin: 0,
     autoFirstPage: false,
-    font: REGULAR_FONT,
+    font: FONTS.regular,
     lang: 'pt-BR',
     info: { Title: `Crachás: ${event.title}` },
   });
