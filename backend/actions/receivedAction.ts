@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import type { ActionErrorCode } from '../../domain/actions/results';
-import { actionSchema, parseAction, type Action } from '../../domain/actions/schemas';
+import { actionIdSchema, parseAction, type Action } from '../../domain/actions/schemas';
 import { idSchema, isoInstantSchema, shiftSchema } from '../../domain/fields';
 import type { ActionLogEntry } from '../firestore/actionLog';
 
@@ -23,8 +23,6 @@ const partialActionSchema = z
   })
   .catch({ id: '', type: null, payload: null, createdAt: null });
 
-const actionIdSchema = actionSchema.options[0].shape.id;
-
 /** One item of a request's `actions`, valid or not. */
 export type ReceivedAction = {
   /** The id as it was sent, which the reply repeats. */
@@ -35,7 +33,7 @@ export type ReceivedAction = {
   byteCount: number;
 };
 
-/** A lone surrogate has no UTF-8 encoding, and would fail the commit of its whole batch. */
+/** An id with a lone surrogate is not a valid document path, and would fail its whole batch. */
 function replaceLoneSurrogates(_key: string, value: unknown): unknown {
   return typeof value === 'string' ? value.toWellFormed() : value;
 }
@@ -62,7 +60,7 @@ export function receiveAction(input: unknown): ReceivedAction {
     type,
     payload: payload ?? {},
     createdAt,
-    rawAction: json.slice(0, MAX_RAW_ACTION_LENGTH).toWellFormed(),
+    rawAction: json.slice(0, MAX_RAW_ACTION_LENGTH),
   };
   return { id, parsed, target: payload, logFields, byteCount };
 }

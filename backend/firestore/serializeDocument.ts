@@ -5,8 +5,10 @@ import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 const INSTANT_PATH_PATTERN = /\.(at|\w+At|arrivalTime|lockedUntil|shiftEndsAt\.\w+)$/;
 
 function serializeValue(value: unknown, path: string): unknown {
-  if (typeof value === 'string' && INSTANT_PATH_PATTERN.test(path)) {
-    return Timestamp.fromDate(new Date(value));
+  if (typeof value === 'string') {
+    return INSTANT_PATH_PATTERN.test(path)
+      ? Timestamp.fromDate(new Date(value))
+      : value.toWellFormed();
   }
   if (Array.isArray(value)) return value.map((item) => serializeValue(item, path));
   return isPlainObject(value) ? serializeFields(value, path) : value;
@@ -16,7 +18,10 @@ function serializeFields(fields: DocumentData, path: string): DocumentData {
   return mapValues(fields, (value, name) => serializeValue(value, `${path}.${name}`));
 }
 
-/** Converts the ISO 8601 instants of a whole or partial document to timestamps, at any depth. */
+/**
+ * Prepares a whole or partial document for a write. At any depth, ISO 8601 instants become
+ * timestamps, and lone surrogates, which Firestore refuses, become U+FFFD.
+ */
 export function serializeDocument(document: DocumentData): DocumentData {
   return serializeFields(document, '');
 }

@@ -78,6 +78,18 @@ describe('sendComplaint', () => {
     expect(await backend.readCollection('complaints')).toMatchObject([replies[0]]);
   });
 
+  it('stores text that ends in half of a surrogate pair', async () => {
+    const backend = await createIsolatedBackend();
+
+    await submitComplaint(backend, backend.members.proctor, {
+      text: 'Faltou água na escola \ud83d',
+    });
+
+    expect(await backend.readCollection('complaints')).toMatchObject([
+      { text: 'Faltou água na escola \ufffd' },
+    ]);
+  });
+
   it('refuses callers who are not active staff, and invalid complaints', async () => {
     const backend = await createIsolatedBackend();
     const { proctor, inactiveCoordinator } = backend.members;

@@ -105,11 +105,13 @@ describe('syncActions', () => {
     });
   });
 
-  it('stores candidate codes with control characters or a lone surrogate', async () => {
+  it('stores codes and ids with control characters or a lone surrogate', async () => {
     const { members, actions, getOutcomes, readCollection } = await createIsolatedBackend();
     const report = actions.submitAbsenceReport(0, { codes: ['a\u0000\nb', 'c\ud83d'] });
 
-    expect(await getOutcomes(members.roomSupervisor, [report])).toEqual(['applied']);
+    expect(await getOutcomes(members.roomSupervisor, [{ ...report, id: 'id\ud83d' }])).toEqual([
+      'applied',
+    ]);
     expect(await readCollection('absenceReports')).toMatchObject([
       { codes: ['a\u0000\nb', 'c\ufffd'] },
     ]);
