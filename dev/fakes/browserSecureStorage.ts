@@ -1,6 +1,6 @@
 import type { SecureStorage } from '../../src/lib/services';
 
-export const SECURE_KEY_PREFIX = 'dev-secure-storage:';
+const SECURE_KEY_PREFIX = 'dev-secure-storage:';
 
 /** Stands in for the keychain, which a browser lacks. Values are stored as plain text. */
 export function createBrowserSecureStorage(storage: Storage): SecureStorage {
