@@ -30,7 +30,12 @@ export const DEVICE_ENTRY_SCHEMAS = {
 
 const pendingFieldsSchema = z.object({
   attempts: z.int(),
-  subject: z.object({ label: z.string(), shift: shiftSchema, utcOffsetMinutes: z.int() }),
+  subject: z.object({
+    label: z.string(),
+    siteId: z.string(),
+    shift: shiftSchema,
+    utcOffsetMinutes: z.int(),
+  }),
 });
 
 export const pendingActionSchema = actionSchema.and(pendingFieldsSchema);

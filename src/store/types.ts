@@ -26,6 +26,7 @@ export type CodeRequest = StaffIdentity & {
 export type ActionSubject = {
   /** The staff member's name, or the room's label. */
   label: string;
+  siteId: string;
   shift: Shift;
   utcOffsetMinutes: number;
 };

@@ -30,6 +30,7 @@ export function describeSubject(action: Action, data: ScopeData): ActionSubject 
   const site = data.sites.get(target.siteId);
   return {
     label: target.label,
+    siteId: target.siteId,
     shift: target.shift,
     utcOffsetMinutes: site?.utcOffsetMinutes ?? DEFAULT_UTC_OFFSET_MINUTES,
   };

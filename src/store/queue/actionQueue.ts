@@ -43,14 +43,18 @@ export async function openActionQueue(storage: EncryptedStorage) {
   }
 
   /** The history is trimmed last, because it is what marks an obsolete entry after a restart. */
-  async function compact() {
+  async function compact(isInScope: (action: SettledAction) => boolean = () => true) {
     const removed = obsolete;
     await pendingJournal.remove(removed);
     obsolete = differenceBy(obsolete, removed, getId);
 
     const history = settled.filter(({ requiresAttention }) => !requiresAttention);
-    const retained = uniqBy(history, getReplacementKey).slice(0, MAX_HISTORY_LENGTH);
+    const retained = uniqBy(history.filter(isInScope), getReplacementKey).slice(
+      0,
+      MAX_HISTORY_LENGTH,
+    );
     const expired = differenceBy(history, retained, getId);
+    if (expired.length === 0) return;
     await settledJournal.remove(expired);
     settled = differenceBy(settled, expired, getId);
   }
@@ -89,6 +93,9 @@ export async function openActionQueue(storage: EncryptedStorage) {
       // The next call repeats a failed compaction.
       await compact().catch(noop);
     },
+
+    /** The history names other people. Items that require attention stay until dismissed. */
+    purgeHistory: (isInScope: (action: SettledAction) => boolean) => compact(isInScope).catch(noop),
 
     async dismiss(actionId: string) {
       const action = settled.find(({ id }) => id === actionId);

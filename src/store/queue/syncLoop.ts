@@ -152,6 +152,7 @@ export function createSyncLoop({ services, queue, signal, ...callbacks }: Option
     /** A request sent over the previous connection may hang until its deadline, so it is dropped. */
     handleReconnect() {
       if (!hasWork()) return;
+      isFailing = false;
       abortRun();
       void run();
     },

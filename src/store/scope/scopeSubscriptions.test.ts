@@ -196,8 +196,11 @@ test('a past site loads only on demand', async () => {
 test("an expired grant purges other people's data offline, but not the queue", async () => {
   const { supervisor, proctor, createPhone } = createScenario();
   const phone = await createPhone(supervisor);
-  phone.setNetwork('offline');
   await phone.store.enqueueActions(() => [buildScan('recordWorkStart', proctor.assignment)]);
+  await advanceTime();
+  phone.setNetwork('offline');
+  await phone.store.enqueueActions(() => [buildScan('recordWorkEnd', proctor.assignment)]);
+  expect(phone.state.settledActions).toHaveLength(1);
 
   phone.device.clockOffsetMs = 31 * DAY_MS;
   await advanceTime(61_000);
@@ -206,5 +209,8 @@ test("an expired grant purges other people's data offline, but not the queue", a
 
   expect([...phone.state.data.assignments.values()]).toMatchObject(supervisor.assignments);
   expect(phone.state.scopeStatus).toMatchObject({ loadedSiteIds: [], isReadyOffline: false });
-  expect(phone.state.pendingActions).toHaveLength(1);
+  expect(phone.state).toMatchObject({
+    pendingActions: [{ type: 'recordWorkEnd' }],
+    settledActions: [],
+  });
 });

@@ -19,6 +19,8 @@ type Options = {
   signal: AbortSignal;
   /** `staffUser` is null once the account has no active staff user. */
   onStaffUser(staffUser: StaffUser | null): void;
+  /** The set of permitted queries was first computed, or has changed. */
+  onScopeChange(): void;
   onLive(): void;
   onChange(): void;
 };
@@ -93,6 +95,7 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
     const permittedKeys = [grantQuery, ...permitted].map(getQueryKey);
     cache.updateMetadata({ cachedQueryKeys: intersection(cachedQueryKeys, permittedKeys) });
     writer.setQueries(permitted, subscribed);
+    options.onScopeChange();
     pool.setSubscriptions([
       { query: staffUserQuery, onResult: applyStaffUser },
       { query: grantQuery, onResult: applyGrant },

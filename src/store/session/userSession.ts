@@ -2,6 +2,7 @@ import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ActionContext } from '../../../domain/actions/outcome';
 import type { StaffUser } from '../../../domain/documents';
+import { getActiveScope } from '../../../domain/permissions';
 import type { EncryptedStorage, Services } from '../../lib/services';
 import { createSerialExecutor } from '../concurrency';
 import { EMPTY_USER_STATE, type UserState } from '../initialState';
@@ -54,6 +55,7 @@ export async function openUserSession({ services, storage, signal, ...options }:
       staffUser = current ?? staffUser;
       options.onStaffUser(current);
     },
+    onScopeChange: () => void purgeHistory(),
     onLive: () => syncLoop.retryNow(),
     onChange: publish,
   });
@@ -102,6 +104,14 @@ export async function openUserSession({ services, storage, signal, ...options }:
       quarantinedCount: queue.quarantinedCount,
     };
     options.onChange(state, isFailing || scope.connection.isUnreachable());
+  }
+
+  async function purgeHistory(): Promise<void> {
+    const context = getActionContext();
+    if (!context) return;
+    const { grant, now } = context;
+    await queue.purgeHistory(({ subject }) => getActiveScope(grant, subject, now) !== undefined);
+    publish();
   }
 
   /** The records are durable before their actions leave the queue, so a kill hides no scan. */
