@@ -41,6 +41,7 @@ export function AbsenceReaderScreen({ route: { params } }: ScreenProps<'AbsenceR
       feedback={feedback}
       getKnownCodes={() => items.map(({ assignment }) => assignment.badgeCode)}
       onScan={handleScan}
+      continuous
       paused={isComplete}
       header={<AbsenceProgress report={report} onDark />}
       history={

@@ -30,6 +30,7 @@ function TeamReader({ site, shift }: { site: Site; shift: Shift }) {
 
   return (
     <WorkReader
+      continuous
       scanner={scanner}
       site={site}
       title={joinParts([t('team.title'), t(`common.shifts.${shift}`)])}

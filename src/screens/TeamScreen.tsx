@@ -13,6 +13,7 @@ import { TeamRow } from '../components/team/TeamRow';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Column } from '../components/ui/Stack';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useRefresh } from '../hooks/useRefresh';
 import { useSiteSelection } from '../hooks/useSiteSelection';
 import { useTeamFilters, type TeamFilters } from '../hooks/useTeamFilters';
@@ -42,6 +43,8 @@ function EmptyTeam({
 export function TeamScreen() {
   const { t } = useTranslation();
   const refresh = useRefresh();
+  // On a small phone, search results need the room that the title and the footer take.
+  const isCompact = useIsKeyboardVisible();
   const selection = useSiteSelection(TEAM_ROLES);
   const filters = useTeamFilters(selection);
   const site = selection.loadedSite;
@@ -54,7 +57,7 @@ export function TeamScreen() {
   return (
     <Screen
       scrollable={false}
-      footer={site && <ContinuousScanButton siteId={site.id} shift={filters.shift} />}
+      footer={site && !isCompact && <ContinuousScanButton siteId={site.id} shift={filters.shift} />}
     >
       <FlashList
         {...LIST_PROPS}
@@ -64,7 +67,7 @@ export function TeamScreen() {
         renderItem={renderMember}
         ListHeaderComponent={
           <Column gap="sm">
-            <SiteHeader title={t('team.title')} selection={selection} />
+            {!isCompact && <SiteHeader title={t('team.title')} selection={selection} />}
             {site && <StaleDataNotice site={site} />}
             {site && <TeamFilterBar shifts={selection.shifts} filters={filters} />}
           </Column>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { ArrowLeftIcon } from '../../theme/icons';
 import { spacing } from '../../theme/tokens';
+import { Divider } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -51,9 +52,12 @@ export function Screen({ title, onBack, footer, scrollable = true, refresh, chil
         <Column fill>{children}</Column>
       )}
       {Boolean(footer) && (
-        <Column gap="sm" style={styles.footer}>
-          {footer}
-        </Column>
+        <>
+          <Divider />
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        </>
       )}
     </ScreenFrame>
   );
@@ -72,5 +76,5 @@ const styles = StyleSheet.create({
   header: { paddingVertical: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.md },
   content: { padding: spacing.md, flexGrow: 1, gap: spacing.md },
   belowHeader: { paddingTop: spacing.xs },
-  footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.gap },
+  footer: { paddingHorizontal: spacing.md, paddingVertical: spacing.gap },
 });

@@ -21,7 +21,7 @@ import { ManualEntry } from './ManualEntry';
 import { ScanFrame } from './ScanFrame';
 import { ScanResultBanner } from './ScanResultBanner';
 
-const HISTORY_HEIGHT_FRACTION = 0.24;
+const RESULTS_HEIGHT_FRACTION = 0.22;
 
 type Props = {
   title: string;
@@ -35,8 +35,10 @@ type Props = {
   paused?: boolean;
   /** Shown under the title. */
   header?: ReactNode;
-  /** Earlier scans. The area has a fixed height, so the frame does not move as it fills. */
+  /** Earlier scans. */
   history?: ReactNode;
+  /** Reserves the history's height, so that the frame does not move from one scan to the next. */
+  continuous?: boolean;
   /** Replaces manual entry once the job is done. */
   footer?: ReactNode;
 };
@@ -52,6 +54,7 @@ export function BadgeReader({
   paused = false,
   header,
   history,
+  continuous,
   footer,
 }: Props) {
   const { t } = useTranslation();
@@ -61,6 +64,7 @@ export function BadgeReader({
   const camera = useCameraAccess();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
+  const [bannerHeight, setBannerHeight] = useState(0);
   const previousScan = useRef(Promise.resolve());
   const results = useRef<ScrollView>(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -75,7 +79,8 @@ export function BadgeReader({
 
   const failure = camera.status === 'denied' || camera.status === 'failed' ? camera.status : null;
   const hasManualEntry = isTyping || failure !== null;
-  const historyHeight = window.height * HISTORY_HEIGHT_FRACTION;
+  // The result banner is never cut off: the history yields to it.
+  const resultsHeight = Math.max(bannerHeight, window.height * RESULTS_HEIGHT_FRACTION);
 
   return (
     <ScreenFrame dark>
@@ -124,12 +129,15 @@ export function BadgeReader({
           keyboardShouldPersistTaps="handled"
           style={[
             styles.results,
-            history !== undefined &&
-              (hasManualEntry ? { maxHeight: historyHeight } : { height: historyHeight }),
+            continuous && !hasManualEntry
+              ? { height: resultsHeight }
+              : { maxHeight: resultsHeight },
           ]}
         >
           {(feedback.latest || !hasManualEntry) && (
-            <ScanResultBanner feedback={feedback.latest} instruction={instruction} />
+            <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+              <ScanResultBanner feedback={feedback.latest} instruction={instruction} />
+            </View>
           )}
           {history}
         </ScrollView>

@@ -18,6 +18,7 @@ export function ManualEntry({ autoFocus, onSubmit }: Props) {
   return (
     <TextField
       label={t('reader.manualLabel')}
+      placeholder={t('reader.manualPlaceholder')}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoComplete="off"

@@ -55,6 +55,7 @@ export function ScanResultBanner({ feedback, instruction }: Props) {
 const styles = StyleSheet.create({
   banner: {
     minHeight: 82,
+    marginBottom: spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.sm,

@@ -20,6 +20,7 @@ type Props = {
   subtitle: string;
   instruction: string;
   header?: ReactNode;
+  continuous?: boolean;
   /** Stops scanning and offers to leave. */
   isComplete?: boolean;
 };

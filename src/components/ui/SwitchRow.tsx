@@ -30,6 +30,7 @@ export function SwitchRow({ label, description, value, onChange }: Props) {
         </Pressable>
         <Switch
           aria-label={label}
+          style={styles.switch}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.inputBorder, true: colors.primaryFill }}
@@ -44,4 +45,5 @@ export function SwitchRow({ label, description, value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   label: { flex: 1, minHeight: size.touchTarget, justifyContent: 'center' },
+  switch: { height: 28 },
 });
