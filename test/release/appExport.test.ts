@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -41,6 +42,15 @@ test('an export without Firebase settings fails and names the missing ones', asy
   ).rejects.toThrow(
     'Missing Firebase settings: EXPO_PUBLIC_FIREBASE_API_KEY, EXPO_PUBLIC_FIREBASE_APP_ID.',
   );
+});
+
+test("builds for different Firebase projects do not share Metro's cache", () => {
+  const getCacheVersion = (projectId) =>
+    execFileSync(process.execPath, ['--print', "require('./metro.config').cacheVersion"], {
+      env: { ...process.env, EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId },
+      encoding: 'utf8',
+    });
+  expect(getCacheVersion('staging')).not.toBe(getCacheVersion('production'));
 });
 
 describe('the export of the production entry', () => {
