@@ -48,7 +48,7 @@ export function RoomsScreen() {
               />
             )}
             {rooms.length > 1 && (
-              <Row wrap>
+              <Row>
                 <RoomProgress
                   label={t('rooms.reported')}
                   value={reportedCount}

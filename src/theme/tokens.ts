@@ -1,7 +1,7 @@
 /** Colours that are the same in both schemes. A `Fill` is a solid ground for `onFill` text. */
 const fixedColors = {
   onFill: '#FFFFFF',
-  onFillSecondary: '#E0EAFF',
+  onFillSecondary: '#EEF4FF',
   onFillTint: 'rgba(255, 255, 255, 0.14)',
   /** Text on an `onFill` ground. */
   brand: '#3538CD',

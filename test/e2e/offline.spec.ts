@@ -152,3 +152,23 @@ test('a wrong clock is reported before the first scan', async ({ page, phone, si
   await phone.signIn(site.proctor);
   await expect(findText(page, "This phone's clock is wrong")).toBeVisible();
 });
+
+test('a rendering error offers a restart and keeps the queue', async ({ page, phone, site }) => {
+  await startSession(phone, site.proctor);
+  await phone.setOffline(true);
+  await pressButton(page, 'Check in');
+  await phone.camera.scan(site.proctor.badgeCode);
+  await expect(findText(page, 'Saved on this phone')).toBeVisible();
+
+  const setUserName = (name) =>
+    page.evaluate((value) => {
+      const { state } = window.devControls.store;
+      const { session } = state.getState();
+      state.setState({ session: { ...session, staffUser: { ...session.staffUser, name: value } } });
+    }, name);
+  await setUserName(null);
+  await expect(findText(page, 'Your records are still saved on this phone')).toBeVisible();
+  await setUserName(site.proctor.name);
+  await pressButton(page, 'Restart the app');
+  await expect(findButton(page, 'Offline · 1 record waiting to be sent')).toBeVisible();
+});

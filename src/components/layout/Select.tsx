@@ -47,7 +47,7 @@ export function InlineSelect<Value>(props: Props<Value>) {
       {(open, selectedLabel) => (
         <Touchable aria-label={`${props.label}: ${selectedLabel}`} onPress={open}>
           <Row gap="xs">
-            <Text variant="captionStrong" color="primary">
+            <Text variant="captionStrong" color="primary" numberOfLines={2}>
               {selectedLabel}
             </Text>
             <Icon source={ChevronDownIcon} color="primary" size={18} />

@@ -35,7 +35,7 @@ export function SiteHeader({ title, selection: { current, options, selectSite } 
         />
       ) : (
         current && (
-          <Text variant="caption" color="neutral">
+          <Text variant="caption" color="neutral" numberOfLines={2}>
             {formatSite(current)}
           </Text>
         )

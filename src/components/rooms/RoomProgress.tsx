@@ -21,5 +21,11 @@ export function RoomProgress({ label, value, total }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', gap: spacing.xs, padding: spacing.gap },
+  card: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.gap,
+  },
 });

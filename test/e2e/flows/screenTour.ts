@@ -163,10 +163,7 @@ async function tourCoordinator(context: TourContext) {
   await press('common.clearSearch');
 
   await openTab(page, t('rooms.title'));
-  await findText(
-    page.getByTestId('room-card'),
-    t('common.roomNamed', { label: site.room.label }),
-  ).click();
+  await findText(page.getByTestId('room-card'), site.room.label).click();
   await inspect('room', t('envelopes.record'));
   await press('envelopes.record');
   await fill('envelopes.countLabel', '2');
