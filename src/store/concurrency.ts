@@ -1,9 +1,10 @@
-import { Mutex, TimeoutError, withTimeout } from 'es-toolkit';
+import { delay, Mutex, TimeoutError, withTimeout } from 'es-toolkit';
 import { ServiceError } from '../../domain/serviceError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
+const TIME_SLICE_MS = 5;
 
 /** Bounds the whole request, token refresh included. The server may still complete it. */
 export async function runWithDeadline<Result>(request: () => Promise<Result>): Promise<Result> {
@@ -30,6 +31,16 @@ export function createSerialExecutor() {
     } finally {
       mutex.release();
     }
+  };
+}
+
+/** Returns a function that yields to the event loop once the current time slice is used up. */
+export function createTimeSlicer() {
+  let sliceStart = Date.now();
+  return async () => {
+    if (Date.now() - sliceStart < TIME_SLICE_MS) return;
+    await delay(0);
+    sliceStart = Date.now();
   };
 }
 

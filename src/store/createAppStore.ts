@@ -57,6 +57,7 @@ export function createAppStore(services: Services): AppStore {
 
     sendPendingActions: async () => (await getCommands())?.sendPendingActions(),
     dismissSettledAction: async (actionId) => (await getCommands())?.dismissSettledAction(actionId),
+    dismissQuarantine: async () => (await getCommands())?.dismissQuarantine(),
     refreshScope: async () => (await getCommands())?.refreshScope(),
     loadSite: (siteId) => void getCommands().then((commands) => commands?.loadSite(siteId)),
 

@@ -18,6 +18,7 @@ export const EMPTY_USER_STATE: UserState = {
   pendingActions: [],
   settledActions: [],
   quarantinedCount: 0,
+  hasUnseenQuarantine: false,
   isSyncing: false,
   clockSkewMs: null,
 };

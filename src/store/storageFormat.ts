@@ -13,6 +13,7 @@ import type { EncryptedStorage } from '../lib/services';
 export const DEVICE_NAMESPACE = 'device';
 export const QUEUE_PREFIX = 'queue/';
 export const SETTLED_PREFIX = 'settled/';
+export const DISMISSED_QUARANTINE_KEY = 'dismissedQuarantine';
 export const CACHE_PREFIX = 'cache/';
 
 export function getUserNamespace(authId: string): string {
@@ -48,6 +49,8 @@ export const settledActionSchema = actionSchema.and(
     requiresAttention: z.boolean(),
   }),
 );
+
+export const dismissedQuarantineSchema = z.array(z.string());
 
 export const partitionSchema = recordSetSchema
   .extend({

@@ -79,6 +79,8 @@ export type AppState = {
   settledActions: readonly SettledAction[];
   /** Queue entries that could not be read and were set aside. */
   quarantinedCount: number;
+  /** An entry was quarantined since the last `dismissQuarantine`. */
+  hasUnseenQuarantine: boolean;
   /** The device reports no connection, or it reports one and requests keep failing. */
   isOffline: boolean;
   isSyncing: boolean;
@@ -127,6 +129,8 @@ export type AppStore = {
   sendPendingActions(): Promise<void>;
   /** Clears `requiresAttention`. */
   dismissSettledAction(actionId: string): Promise<void>;
+  /** Clears `hasUnseenQuarantine`. The entries stay in storage. */
+  dismissQuarantine(): Promise<void>;
 
   /** Reconnects the listeners. Resolves when they answer or time out; never rejects. */
   refreshScope(): Promise<void>;

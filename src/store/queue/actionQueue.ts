@@ -1,10 +1,13 @@
-import { differenceBy, noop, uniqBy } from 'es-toolkit';
+import { difference, differenceBy, noop, uniqBy } from 'es-toolkit';
 import type { Action } from '../../../domain/actions/schemas';
 import { getRoomRecordId } from '../../../domain/records';
 import type { EncryptedStorage } from '../../lib/services';
 import {
+  DISMISSED_QUARANTINE_KEY,
+  dismissedQuarantineSchema,
   pendingActionSchema,
   QUEUE_PREFIX,
+  readEntry,
   SETTLED_PREFIX,
   settledActionSchema,
 } from '../storageFormat';
@@ -28,10 +31,13 @@ function getReplacementKey(action: Action): string {
 
 /** The durable lists of pending and settled actions. */
 export async function openActionQueue(storage: EncryptedStorage) {
-  const [pendingJournal, settledJournal] = await Promise.all([
+  const [pendingJournal, settledJournal, dismissedKeys = []] = await Promise.all([
     openJournal<PendingAction>(storage, QUEUE_PREFIX, pendingActionSchema),
     openJournal<SettledAction>(storage, SETTLED_PREFIX, settledActionSchema),
+    readEntry(storage, DISMISSED_QUARANTINE_KEY, dismissedQuarantineSchema),
   ]);
+  const quarantinedKeys = pendingJournal.unreadableKeys;
+  let hasUnseenQuarantine = difference(quarantinedKeys, dismissedKeys).length > 0;
   let settled = settledJournal.restoredItems.reverse();
   let pending = differenceBy(pendingJournal.restoredItems, settled, getId);
   /** Actions that have left the queue, but whose entries a kill or a failure left in storage. */
@@ -60,7 +66,7 @@ export async function openActionQueue(storage: EncryptedStorage) {
   }
 
   return {
-    quarantinedCount: pendingJournal.unreadableCount,
+    getQuarantineStatus: () => ({ quarantinedCount: quarantinedKeys.length, hasUnseenQuarantine }),
     getPending: (): readonly PendingAction[] => pending,
     getSettled: (): readonly SettledAction[] => settled,
 
@@ -97,7 +103,12 @@ export async function openActionQueue(storage: EncryptedStorage) {
     /** The history names other people. Items that require attention stay until dismissed. */
     purgeHistory: (isInScope: (action: SettledAction) => boolean) => compact(isInScope).catch(noop),
 
-    async dismiss(actionId: string) {
+    async dismissQuarantine() {
+      hasUnseenQuarantine = false;
+      await storage.write(DISMISSED_QUARANTINE_KEY, quarantinedKeys).catch(noop);
+    },
+
+    async dismissSettled(actionId: string) {
       const action = settled.find(({ id }) => id === actionId);
       if (!action) return;
       const dismissed = { ...action, requiresAttention: false };

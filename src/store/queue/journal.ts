@@ -9,7 +9,7 @@ const SEQUENCE_DIGITS = 10;
 /**
  * A durable, ordered list. Each `append` is one storage entry, so it is atomic and its cost does not
  * depend on the length of the list. Order comes from a sequence number, never from the clock.
- * An unreadable entry is counted and left in place, where a later start may read it.
+ * An unreadable entry is reported and left in place, where a later start may read it.
  */
 export async function openJournal<Item extends { id: string }>(
   storage: EncryptedStorage,
@@ -53,7 +53,7 @@ export async function openJournal<Item extends { id: string }>(
 
   return {
     restoredItems: [...entries.values()].flat(),
-    unreadableCount: keys.length - entries.size,
+    unreadableKeys: keys.filter((key) => !entries.has(key)),
     append,
     replace: (item: Item) => runSerially(() => spliceItems(new Set([item.id]), [item])),
     async remove(items: readonly Item[]) {

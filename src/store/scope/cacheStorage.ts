@@ -1,6 +1,6 @@
 import { groupBy, mapValues, noop } from 'es-toolkit';
 import type { EncryptedStorage } from '../../lib/services';
-import { createSerialExecutor } from '../concurrency';
+import { createSerialExecutor, createTimeSlicer } from '../concurrency';
 import {
   CACHE_PREFIX,
   manifestSchema,
@@ -102,11 +102,13 @@ export function createCacheStorage(storage: EncryptedStorage, staffId: string) {
       return changes;
     },
 
-    /** Reads one shard at a time, so that rendering continues in between. */
+    /** Yields between shards, so that the first screen renders meanwhile. */
     async restoreShards(): Promise<DocumentChange[]> {
       const changes: DocumentChange[] = [];
+      const yieldIfDue = createTimeSlicer();
       for (const key of await storage.listKeys(SHARD_PREFIX).catch(() => [])) {
         changes.push(...(await readPartition(key)));
+        await yieldIfDue();
       }
       if (!expectedKeys.every((key) => partitions.has(key))) {
         storedMetadata = { ...storedMetadata, ...NO_SITES_LOADED };

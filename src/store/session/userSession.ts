@@ -101,7 +101,7 @@ export async function openUserSession({ services, storage, signal, ...options }:
       data: overlay.getData(),
       pendingActions: queue.getPending(),
       settledActions: queue.getSettled(),
-      quarantinedCount: queue.quarantinedCount,
+      ...queue.getQuarantineStatus(),
     };
     options.onChange(state, isFailing || scope.connection.isUnreachable());
   }
@@ -156,7 +156,8 @@ export async function openUserSession({ services, storage, signal, ...options }:
   const commands = {
     enqueueActions: (buildInputs: BuildInputs) => runEnqueueSerially(() => enqueue(buildInputs)),
     sendPendingActions: syncLoop.run,
-    dismissSettledAction: (actionId: string) => queue.dismiss(actionId).then(publish),
+    dismissSettledAction: (actionId: string) => queue.dismissSettled(actionId).then(publish),
+    dismissQuarantine: () => queue.dismissQuarantine().then(publish),
     refreshScope: scope.connection.refresh,
     loadSite: scope.loadSite,
     setConnected(isConnected: boolean) {
