@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { signInSchema } from '../../domain/credentials';
 import { EmailField } from '../components/access/EmailField';
 import { Logo } from '../components/access/Logo';
@@ -20,10 +21,14 @@ import { useCommand } from '../hooks/useCommand';
 import { LanguagesIcon, MailIcon } from '../theme/icons';
 import { createThemedStyles } from '../theme/styles';
 
+/** On a shorter phone the logo would push the first-access button out of view. */
+const MIN_HEIGHT_FOR_LOGO = 700;
+
 export function SignInScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const signIn = useCommand(useAppStore().signInWithPassword);
   const signOutReason = useAppState(({ session }) =>
     session.status === 'signedOut' ? session.reason : null,
@@ -37,25 +42,25 @@ export function SignInScreen() {
   return (
     <Screen>
       <Column gap="md" style={styles.content}>
-        <Row wrap spaceBetween>
-          <Logo />
-          <LanguageSelect>
-            {(open, languageName) => (
-              <Button
-                compact
-                variant="text"
-                icon={LanguagesIcon}
-                label={languageName}
-                accessibilityLabel={`${t('profile.language')}: ${languageName}`}
-                onPress={open}
-              />
-            )}
-          </LanguageSelect>
-        </Row>
-        <Column gap="xs">
-          <Text variant="title" headingLevel={1}>
-            Sineta
-          </Text>
+        {height >= MIN_HEIGHT_FOR_LOGO && <Logo />}
+        <Column>
+          <Row wrap spaceBetween>
+            <Text variant="title" headingLevel={1}>
+              Sineta
+            </Text>
+            <LanguageSelect>
+              {(open, languageName) => (
+                <Button
+                  compact
+                  variant="text"
+                  icon={LanguagesIcon}
+                  label={languageName}
+                  accessibilityLabel={`${t('profile.language')}: ${languageName}`}
+                  onPress={open}
+                />
+              )}
+            </LanguageSelect>
+          </Row>
           <Text color="neutral">{t('access.tagline')}</Text>
         </Column>
         {signOutReason && (

@@ -19,5 +19,10 @@ export function Logo() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { padding: 10, borderRadius: radius.lg, backgroundColor: colors.primaryFill },
+  tile: {
+    alignSelf: 'flex-start',
+    padding: 10,
+    borderRadius: radius.lg,
+    backgroundColor: colors.primaryFill,
+  },
 }));

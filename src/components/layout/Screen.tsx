@@ -34,7 +34,7 @@ export function Screen({ title, onBack, footer, scrollable = true, refresh, chil
             label={t('common.back')}
             onPress={onBack ?? navigation.goBack}
           />
-          <Text variant="heading" headingLevel={1} numberOfLines={2}>
+          <Text variant="heading" headingLevel={1} numberOfLines={3} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         </Row>

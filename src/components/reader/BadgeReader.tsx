@@ -79,8 +79,11 @@ export function BadgeReader({
 
   const failure = camera.status === 'denied' || camera.status === 'failed' ? camera.status : null;
   const hasManualEntry = isTyping || failure !== null;
-  // The result banner is never cut off: the history yields to it.
-  const resultsHeight = Math.max(bannerHeight, window.height * RESULTS_HEIGHT_FRACTION);
+  // However short the window, the latest result and the row that takes it back are whole.
+  const resultsHeight = Math.max(
+    bannerHeight + size.touchTarget,
+    window.height * RESULTS_HEIGHT_FRACTION,
+  );
 
   return (
     <ScreenFrame dark>

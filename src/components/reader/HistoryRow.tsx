@@ -9,7 +9,7 @@ export function HistoryRow({ title, detail, action }: Props) {
   return (
     <Row>
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={detail === undefined ? 2 : 1}>
           {title}
         </Text>
         {detail !== undefined && (

@@ -14,7 +14,7 @@ export function RoomProgress({ label, value, total }: Props) {
       <Text variant="small" color="neutral">
         {label}
       </Text>
-      <Text variant="heading">{t('rooms.progress', { value, count: total })}</Text>
+      <Text variant="bodyStrong">{t('rooms.progress', { value, count: total })}</Text>
       <ProgressBar label={label} value={value} total={total} />
     </Card>
   );

@@ -12,6 +12,9 @@ type Props = { shifts: readonly Shift[]; filters: TeamFilters };
 export function TeamFilterBar({ shifts, filters }: Props) {
   const { t } = useTranslation();
   const shiftValues = shifts.length > 1 ? [...shifts, 'all' as const] : shifts;
+  // Results follow the search box directly, unless a filter that narrows them is in use.
+  const hasFilters =
+    filters.query === '' || filters.status !== null || filters.supervisorId !== null;
   return (
     <Column gap="sm">
       <SegmentedControl
@@ -21,12 +24,14 @@ export function TeamFilterBar({ shifts, filters }: Props) {
         onChange={filters.setShift}
       />
       <SearchField value={filters.query} onChangeText={filters.setQuery} />
-      <WorkStatusFilter
-        counts={filters.counts}
-        value={filters.status}
-        onChange={filters.setStatus}
-      />
-      {filters.supervisors.length > 1 && (
+      {hasFilters && (
+        <WorkStatusFilter
+          counts={filters.counts}
+          value={filters.status}
+          onChange={filters.setStatus}
+        />
+      )}
+      {hasFilters && filters.supervisors.length > 1 && (
         <InlineSelect<string | null>
           label={t('team.filterByTeam')}
           options={[

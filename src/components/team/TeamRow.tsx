@@ -43,7 +43,7 @@ export const TeamRow = memo(function TeamRow({ assignment, site }: Props) {
   );
 
   return (
-    <Row testID="team-row" style={styles.row}>
+    <Row wrap testID="team-row" style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('TeamMember', { assignmentId })}
         style={styles.summary}
@@ -71,10 +71,9 @@ export const TeamRow = memo(function TeamRow({ assignment, site }: Props) {
         <Button
           compact
           variant="tinted"
-          label={actionLabel}
+          label={actionLabel.replace(' ', '\n')}
           accessibilityLabel={`${actionLabel}: ${name}, ${shift}`}
           onPress={() => navigation.navigate('MemberReader', { assignmentId, kind: nextKind })}
-          style={styles.action}
         />
       )}
     </Row>
@@ -83,7 +82,6 @@ export const TeamRow = memo(function TeamRow({ assignment, site }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingVertical: spacing.gap, borderBottomWidth: 1, borderBottomColor: colors.border },
-  summary: { flex: 1, gap: spacing.xs },
+  summary: { flex: 1, minWidth: '58%', gap: spacing.xs },
   name: { rowGap: 0 },
-  action: { width: 92, paddingHorizontal: spacing.xs },
 }));

@@ -1,4 +1,4 @@
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import type { IconComponent } from '../../theme/icons';
 import { createThemedStyles, useColors } from '../../theme/styles';
 import { radius, size, spacing, type ColorName } from '../../theme/tokens';
@@ -25,7 +25,6 @@ type Props = {
   loading?: boolean;
   /** Replaces `label` for screen readers, to name the row that the button acts on. */
   accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function Button({
@@ -37,7 +36,6 @@ export function Button({
   disabled,
   loading,
   accessibilityLabel = label,
-  style,
 }: Props) {
   const styles = useStyles();
   const colors = useColors();
@@ -53,7 +51,6 @@ export function Button({
         styles[variant],
         compact && styles.compact,
         disabled && styles.disabled,
-        style,
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}

@@ -7,23 +7,32 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-type Props = { label?: string; hint?: string; error?: string; children: ReactNode };
+type Props = {
+  label?: string;
+  hint?: string;
+  error?: string;
+  /** For a tall control, whose lower edge may be scrolled out of view. */
+  errorAbove?: boolean;
+  children: ReactNode;
+};
 
-/** A form control with its label above it, and its error and hint below. */
-export function Field({ label, hint, error, children }: Props) {
+/** A form control with its label, error and hint. */
+export function Field({ label, hint, error, errorAbove, children }: Props) {
   useAnnouncement(error);
+  const errorMessage = error !== undefined && (
+    <Row gap="xs" role="alert">
+      <Icon source={CircleAlertIcon} color="error" size={16} />
+      <Text variant="caption" color="error">
+        {error}
+      </Text>
+    </Row>
+  );
   return (
     <Column gap="xs">
       {label !== undefined && <Text variant="captionStrong">{label}</Text>}
+      {errorAbove && errorMessage}
       {children}
-      {error !== undefined && (
-        <Row gap="xs" role="alert">
-          <Icon source={CircleAlertIcon} color="error" size={16} />
-          <Text variant="caption" color="error">
-            {error}
-          </Text>
-        </Row>
-      )}
+      {!errorAbove && errorMessage}
       {hint !== undefined && (
         <Text variant="small" color="neutral">
           {hint}

@@ -36,7 +36,12 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={labelHidden ? undefined : label} hint={hint} error={error}>
+    <Field
+      label={labelHidden ? undefined : label}
+      hint={hint}
+      error={error}
+      errorAbove={props.multiline}
+    >
       <View
         style={[
           fieldStyles.box,
