@@ -14,8 +14,7 @@ import { verifyAccessCode as handleVerifyAccessCode } from './access/verifyAcces
 import { syncActions as handleSyncActions } from './actions/syncActions';
 import { sendComplaint as handleSendComplaint } from './complaints/sendComplaint';
 import type { AccessCodeDependencies, HandlerDependencies } from './dependencies';
-import { getStaffAffectedByAssignment, getStaffAffectedByStaffUser } from './derived/affectedStaff';
-import { syncDerivedData } from './derived/syncDerivedData';
+import { handleAssignmentWrite, handleStaffUserWrite } from './derived/triggers';
 import { createSmtpMailer } from './mail/mailer';
 
 const smtpHost = defineString('SMTP_HOST', { description: 'Host name of the SMTP server' });
@@ -88,9 +87,9 @@ export const onAccessCodeRequested = onDocumentCreated(
 
 export const onAssignmentWritten = onDocumentWritten(
   { document: 'assignments/{assignmentId}', retry: true },
-  ({ data }) => {
+  ({ data, params }) => {
     const change = { before: data?.before.data(), after: data?.after.data() };
-    return syncDerivedData(getDependencies(), getStaffAffectedByAssignment(change));
+    return handleAssignmentWrite(getDependencies(), { id: params.assignmentId, ...change });
   },
 );
 
@@ -98,6 +97,6 @@ export const onStaffUserWritten = onDocumentWritten(
   { document: 'staffUsers/{staffId}', retry: true },
   ({ data, params }) => {
     const change = { before: data?.before.data(), after: data?.after.data() };
-    return syncDerivedData(getDependencies(), getStaffAffectedByStaffUser(params.staffId, change));
+    return handleStaffUserWrite(getDependencies(), { id: params.staffId, ...change });
   },
 );

@@ -3,7 +3,7 @@ import type { DocumentData } from 'firebase-admin/firestore';
 import { idSchema } from '../../domain/fields';
 
 /** A document's fields around a write; undefined where the document does not exist. */
-type DocumentChange = { before?: DocumentData; after?: DocumentData };
+export type DocumentChange = { before?: DocumentData; after?: DocumentData };
 
 /** The server never removes a derived field, so a removal is an overwrite by the back office. */
 function isDerivedChange({ before, after }: DocumentChange, derivedFields: string[]): boolean {
