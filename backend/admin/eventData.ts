@@ -1,3 +1,5 @@
+import { finished } from 'node:stream/promises';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import {
   assignmentSchema,
@@ -41,6 +43,23 @@ export function findDocuments<Schema extends z.ZodType>(
   );
 }
 
+/** Streams an event's documents, since their snapshots together outweigh the parsed values. */
+export async function findDocumentsByEvent<Schema extends z.ZodType>(
+  { database, onMalformed }: CommandContext,
+  collectionName: string,
+  schema: Schema,
+  eventId: string,
+): Promise<Map<string, z.output<Schema>>> {
+  const documents = new Map<string, z.output<Schema>>();
+  const snapshots = database.collection(collectionName).where('eventId', '==', eventId).stream();
+  snapshots.on('data', (snapshot: QueryDocumentSnapshot) => {
+    const document = parseSnapshot(schema, snapshot, onMalformed);
+    if (document !== undefined) documents.set(snapshot.id, document);
+  });
+  await finished(snapshots);
+  return documents;
+}
+
 export async function findEvent({ database, onMalformed }: CommandContext, eventId: string) {
   return parseSnapshot(
     eventSchema,
@@ -56,7 +75,7 @@ export async function requireEvent(context: CommandContext, eventId: string): Pr
 }
 
 export async function loadLocations(context: CommandContext, eventId: string) {
-  const sites = await findDocuments(context, 'sites', siteSchema, 'eventId', [eventId]);
+  const sites = await findDocumentsByEvent(context, 'sites', siteSchema, eventId);
   const rooms = await findDocuments(context, 'rooms', roomSchema, 'siteId', sites.keys());
   return { sites, rooms };
 }
@@ -77,7 +96,7 @@ export async function loadEventDocuments(
 ): Promise<Omit<EventData, 'event'>> {
   const [locations, assignments] = await Promise.all([
     loadLocations(context, eventId),
-    findDocuments(context, 'assignments', assignmentSchema, 'eventId', [eventId]),
+    findDocumentsByEvent(context, 'assignments', assignmentSchema, eventId),
   ]);
   const staffIds = Array.from(assignments.values(), ({ staffId }) => staffId);
   return { ...locations, assignments, staffUsers: await loadStaffUsers(context, staffIds) };

@@ -12,7 +12,7 @@ import { actionLogEntrySchema, type ActionLogEntry } from '../../firestore/actio
 import { parseSnapshots } from '../../firestore/parseSnapshot';
 import type { CommandContext } from '../commandContext';
 import {
-  findDocuments,
+  findDocumentsByEvent,
   loadEventDocuments,
   loadStaffUsers,
   requireEvent,
@@ -51,7 +51,7 @@ export async function loadExportData(
 ): Promise<ExportData> {
   const event = await requireEvent(context, eventId);
   const loadRecords = <Schema extends z.ZodType>(name: RecordCollection, schema: Schema) =>
-    findDocuments(context, name, schema, 'eventId', [eventId]);
+    findDocumentsByEvent(context, name, schema, eventId);
   const { documents, ...records } = await allKeyed({
     documents: loadEventDocuments(context, eventId),
     checkIns: loadRecords('checkIns', checkInSchema),

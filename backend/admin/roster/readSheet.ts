@@ -73,7 +73,11 @@ function formatCell(cell: Row[number]): string {
 }
 
 async function readXlsx(bytes: Buffer): Promise<Sheet> {
-  const worksheets = (await readWorkbook(bytes))
+  const workbook = await readWorkbook(bytes).catch((error: Error) => {
+    // The reader also fails on a valid workbook of several hundred thousand rows.
+    throw new Error(`${error.message}; save the sheet as .csv`, { cause: error });
+  });
+  const worksheets = workbook
     .map(({ sheet: name, data }) => {
       const rows = data.map((cells) => cells.map(formatCell));
       return { name, rows, headerIndex: findHeaderIndex(rows) };
