@@ -85,7 +85,7 @@ export type NetworkStatus = {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 };
 
-export type Clock = {
+type Clock = {
   /** Device time in epoch milliseconds. */
   now(): number;
 };
