@@ -1,5 +1,6 @@
 import { truncateSync } from 'node:fs';
 import { omit } from 'es-toolkit';
+import { strToU8, zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -122,6 +123,15 @@ describe('refusals', () => {
   it('refuses one row over the limit', async () => {
     const text = formatCsv([TITLES]) + 'x\n'.repeat(MAX_ROW_COUNT + 1);
     await expect(readSheet(writeTemporaryFile(text))).rejects.toThrow('more than 500000 rows');
+  });
+
+  it('refuses a workbook one row over the limit without parsing it', async () => {
+    const worksheet = strToU8('<row><c/></row>'.repeat(MAX_ROW_COUNT + 2));
+    const filePath = writeTemporaryFile(
+      zipSync({ 'xl/worksheets/sheet1.xml': worksheet }, { level: 0 }),
+      'a.xlsx',
+    );
+    await expect(readSheet(filePath)).rejects.toThrow('more than 500000 rows');
   });
 
   it('refuses one byte over the limit', async () => {

@@ -14,6 +14,7 @@ import {
   HEADER_SEARCH_ROW_COUNT,
   REQUIRED_COLUMNS,
 } from './columns';
+import { hasOversizedWorksheet } from './worksheetSize';
 
 export const MAX_FILE_BYTES = 200_000_000;
 export const MAX_ROW_COUNT = 500_000;
@@ -73,8 +74,9 @@ function formatCell(cell: Row[number]): string {
 }
 
 async function readXlsx(bytes: Buffer): Promise<Sheet> {
+  if (hasOversizedWorksheet(bytes, MAX_ROW_COUNT + 1)) throw new Error(ROW_LIMIT_MESSAGE);
   const workbook = await readWorkbook(bytes).catch((error: Error) => {
-    // The reader also fails on a valid workbook of several hundred thousand rows.
+    // The reader can also fail on a valid workbook near the row limit.
     throw new Error(`${error.message}; save the sheet as .csv`, { cause: error });
   });
   const worksheets = workbook
@@ -91,7 +93,6 @@ async function readXlsx(bytes: Buffer): Promise<Sheet> {
     throw new Error(`several worksheets hold a roster (${names}); save each as its own file`);
   }
   const { rows, headerIndex } = worksheet;
-  if (rows.length - headerIndex - 1 > MAX_ROW_COUNT) throw new Error(ROW_LIMIT_MESSAGE);
   return { rows, headerIndex };
 }
 
