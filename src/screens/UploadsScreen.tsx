@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LIST_PROPS, Screen } from '../components/layout/Screen';
 import { PendingUploadsNotice } from '../components/sync/PendingUploadsNotice';
+import { QuarantineNotice } from '../components/sync/QuarantineNotice';
 import { UploadCard } from '../components/sync/UploadCard';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -21,7 +22,6 @@ export function UploadsScreen() {
   const upload = useCommand(useAppStore().sendPendingActions);
   const pendingActions = useAppState((state) => state.pendingActions);
   const settledActions = useAppState((state) => state.settledActions);
-  const quarantinedCount = useAppState((state) => state.quarantinedCount);
 
   const sections = [
     { name: 'rejected', actions: settledActions.filter((action) => action.requiresAttention) },
@@ -65,9 +65,7 @@ export function UploadsScreen() {
         )}
         ListHeaderComponent={
           <Column gap="sm">
-            {quarantinedCount > 0 && (
-              <Notice tone="error" message={t('sync.quarantined', { count: quarantinedCount })} />
-            )}
+            <QuarantineNotice />
             <PendingUploadsNotice />
           </Column>
         }

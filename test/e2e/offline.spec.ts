@@ -172,3 +172,33 @@ test('a rendering error offers a restart and keeps the queue', async ({ page, ph
   await pressButton(page, 'Restart the app');
   await expect(findButton(page, 'Offline · 1 record waiting to be sent')).toBeVisible();
 });
+
+test('a damaged queue entry is reported, and the others are sent', async ({
+  page,
+  phone,
+  site,
+}) => {
+  const [first, second] = site.proctors;
+  await startSession(phone, site.supervisor);
+  await phone.setBackendStatus('refusing');
+  await openTeamReader(page);
+  for (const { badgeCode } of [first, second]) await phone.camera.scan(badgeCode);
+  await expect(findText(page, '2 of 4 started')).toBeVisible();
+  await page.evaluate(() => {
+    const [firstKey] = Object.keys(localStorage)
+      .filter((key) => key.includes('/queue/'))
+      .sort();
+    localStorage.setItem(firstKey, localStorage.getItem(firstKey).slice(0, -8));
+  });
+
+  await phone.open();
+  await phone.setBackendStatus('reachable');
+  await pressButton(page, /was not accepted/);
+  await expect(findText(page, '1 record saved on this phone is damaged')).toBeVisible();
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, 'Back');
+  await expect(findButton(page, /was not accepted/)).toHaveCount(0);
+  await expect
+    .poll(() => listSiteRecords('workLogs', site.site.id))
+    .toMatchObject([{ staffId: second.id }]);
+});

@@ -62,7 +62,7 @@ export function StatusBanners({ onNavigate }: Props) {
       isOffline: state.isOffline,
       pendingCount: state.pendingActions.length,
       attentionCount:
-        state.quarantinedCount +
+        (state.hasUnseenQuarantine ? state.quarantinedCount : 0) +
         state.settledActions.filter((action) => action.requiresAttention).length,
       isClockWrong: isClockSkewExcessive(state.clockSkewMs),
     })),

@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
+import type { StaffIdentity } from '../../../domain/callables';
 import { getAdminClients } from '../../support/adminClients';
 import type { Phone } from '../support/phone';
 import { chooseOption, findField, openTab, pressButton } from './locators';
 
 // These flows use the English labels.
 
-export async function requestCode(page: Page, { cpf, email }): Promise<void> {
+export async function requestCode(page: Page, { cpf, email }: StaffIdentity): Promise<void> {
   await pressButton(page, 'Use access code');
   await findField(page, 'CPF').fill(cpf);
   await findField(page, 'Registered email').fill(email);
