@@ -24,6 +24,10 @@ import { createEmitter } from '../../fakes/emitter';
 import { createFakeStorage } from '../../fakes/fakeStorage';
 import { startFaultProxy } from './faultProxy';
 
+/** Outlasts the Firestore SDK's maximum backoff after a stream error from the emulator. */
+export const STATE_TIMEOUT_MS = 150_000;
+
+vi.setConfig({ testTimeout: 2 * STATE_TIMEOUT_MS });
 vi.mock('react-native', () => ({ Platform: { OS: 'web' } }));
 
 /** The real store on the real Firebase services. Its calls pass through `proxy`. */
@@ -71,8 +75,11 @@ export async function startPhone(storage = createFakeStorage()) {
     proxy,
     close,
     getState,
-    waitForState: (predicate: (state: AppState) => unknown, timeoutMs = 60_000) =>
-      waitUntil(() => predicate(getState()), { description: String(predicate), timeoutMs }),
+    waitForState: (predicate: (state: AppState) => unknown) =>
+      waitUntil(() => predicate(getState()), {
+        description: String(predicate),
+        timeoutMs: STATE_TIMEOUT_MS,
+      }),
     async setConnected(isConnected: boolean) {
       proxy.isDown = !isConnected;
       if (!isConnected) await disableNetwork(firestore);

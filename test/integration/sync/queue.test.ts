@@ -8,7 +8,7 @@ import {
   buildWorkRevert,
   listAssignments,
 } from '../../fakes/actionInputs';
-import { startSignedInPhone } from './emulatorPhone';
+import { startSignedInPhone, STATE_TIMEOUT_MS } from './emulatorPhone';
 import { seedSite } from './seedSite';
 
 /** Resolves with the queued action, after which the device time is later than its `createdAt`. */
@@ -58,7 +58,7 @@ test('760 queued actions drain through cut connections, none lost or doubled', a
     'beforeRequest',
   ];
   await phone.setConnected(true);
-  await phone.waitForState(isDrained, 150_000);
+  await phone.waitForState(isDrained);
 
   const log = await listDocuments('actionLog');
   const records = [
@@ -74,7 +74,7 @@ test('760 queued actions drain through cut connections, none lost or doubled', a
     storedEntries.map(({ actionId, at }) => `${actionId} ${at.toDate().toISOString()}`).sort(),
   ).toEqual(queued.map(({ id, createdAt }) => `${id} ${createdAt}`).sort());
   expect(phone.storage.listKeys('/queue/')).toEqual([]);
-}, 240_000);
+});
 
 test('overlapping queues sync at the same time, and the earliest entries are effective', async () => {
   const { coordinator, supervisor, roomSupervisor, proctor, listDocuments } = await seedSite();
@@ -100,7 +100,9 @@ test('overlapping queues sync at the same time, and the earliest entries are eff
   for (const phone of phones) {
     await phone.waitForState(isDrained);
     await expect
-      .poll(() => expected.map(({ id }) => phone.getState().data.workLogs.get(id)))
+      .poll(() => expected.map(({ id }) => phone.getState().data.workLogs.get(id)), {
+        timeout: STATE_TIMEOUT_MS,
+      })
       .toMatchObject(expected);
   }
   const stored = (await listDocuments('workLogs')).map(
