@@ -36,7 +36,7 @@ test('a code request survives a kill, and its verification signs in', async () =
   expect(phone.state).toMatchObject({ session: { status: 'signedIn' }, codeRequest: null });
 });
 
-test('a lock sets a deadline that a resend keeps', async () => {
+test('a lock sets a deadline that a resend keeps, and the request expires after it', async () => {
   const { phone, requestCode } = await createSignedOutPhone();
   phone.device.callHandlers.verifyAccessCode = () =>
     Promise.reject(new ServiceError('code_locked', { retryAfterSeconds: 900 }));
@@ -46,6 +46,25 @@ test('a lock sets a deadline that a resend keeps', async () => {
   });
   await requestCode();
   expect(phone.state.codeRequest?.lockedUntil).toBe(Date.now() + 900_000);
+
+  await advanceTime(14 * 60_000);
+  await phone.restart();
+  expect(phone.state.codeRequest).not.toBeNull();
+  await advanceTime(2 * 60_000);
+  await phone.restart();
+  expect(phone.state.codeRequest).toBeNull();
+});
+
+test('an abandoned code request is erased at the first start after its code expires', async () => {
+  const { phone, requestCode } = await createSignedOutPhone();
+  await requestCode();
+  await advanceTime(10 * 60_000);
+  await phone.restart();
+  expect(phone.state.codeRequest).not.toBeNull();
+  await advanceTime(2 * 60_000);
+  await phone.restart();
+  expect(phone.state.codeRequest).toBeNull();
+  expect(phone.device.storage.listKeys('codeRequest')).toEqual([]);
 });
 
 test('a request that gets no answer fails at its deadline', async () => {

@@ -2,12 +2,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import { isEqual, noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { StaffUser } from '../../../domain/documents';
+import { ACCESS_CODE_VALIDITY_MINUTES } from '../../../domain/limits';
 import { ServiceError } from '../../../domain/serviceError';
 import type { EncryptedStorage, Services } from '../../lib/services';
 import { createSerialExecutor } from '../concurrency';
 import { EMPTY_USER_STATE } from '../initialState';
 import { CACHE_PREFIX, getUserNamespace } from '../storageFormat';
-import type { AppState, Session } from '../types';
+import type { AppState, CodeRequest, Session } from '../types';
 import type { DeviceStorage } from './deviceStorage';
 import { openUserSession, type UserCommands } from './userSession';
 
@@ -28,6 +29,11 @@ type Options = {
 };
 
 export type SessionManager = ReturnType<typeof createSessionManager>;
+
+/** `resendAt` is after the request, so this never drops a code that is still valid. */
+function isUsable({ resendAt, lockedUntil }: CodeRequest, now: number): boolean {
+  return now <= Math.max(resendAt + ACCESS_CODE_VALIDITY_MINUTES * 60_000, lockedUntil ?? 0);
+}
 
 /** Opens and ends user sessions, one transition at a time. */
 export function createSessionManager({ services, state, queryClient, deviceStorage }: Options) {
@@ -109,12 +115,14 @@ export function createSessionManager({ services, state, queryClient, deviceStora
   async function restoreSession() {
     if (active) return;
     try {
-      const [locale, codeRequest, staffUser] = await Promise.all([
+      const [locale, storedRequest, staffUser] = await Promise.all([
         deviceStorage.read('locale'),
         deviceStorage.read('codeRequest'),
         deviceStorage.read('staffUser'),
       ]);
-      state.setState({ locale, codeRequest });
+      const isExpired = storedRequest !== null && !isUsable(storedRequest, services.clock.now());
+      if (isExpired) await deviceStorage.write('codeRequest', null).catch(noop);
+      state.setState({ locale, codeRequest: isExpired ? null : storedRequest });
       if (staffUser) return await beginSession(staffUser);
       // A kill during sign-in or sign-out can leave tokens without a session.
       await services.auth.signOut();
