@@ -57,19 +57,28 @@ test('a live connection is not replaced on foreground', async () => {
 });
 
 test.each([
+  ['a reconnect', (phone) => phone.setNetwork('online')],
   ['a refresh', (phone) => phone.store.refreshScope()],
   ['a push message', (phone) => phone.services.pushService.emitMessage({ type: 'assignments' })],
-  ['three hours', () => advanceTime(3 * HOUR_MS + 60_000)],
-])('a reconnect does not read the site again, but %s does', async (_name, trigger) => {
+])('%s delivers a change that the listeners missed', async (_name, trigger) => {
   const { phone, backend, siteId } = await createProctorPhone();
   phone.setNetwork('offline');
   backend.writeDocument('sites', siteId, { school: 'Escola Nova' });
-  phone.setNetwork('online');
-  await advanceTime();
-  expect(phone.services.database.getOpenQueries()).toHaveLength(5);
+  phone.device.isReachable = true;
 
   await trigger(phone);
+  await advanceTime(0);
+  expect(phone.state.data.sites.get(siteId)?.school).toBe('Escola Nova');
+});
+
+test('a site stays live after a reconnect', async () => {
+  const { phone, backend, siteId } = await createProctorPhone();
+  phone.setNetwork('offline');
+  phone.setNetwork('online');
   await advanceTime();
+
+  backend.writeDocument('sites', siteId, { school: 'Escola Nova' });
+  await advanceTime(0);
   expect(phone.state.data.sites.get(siteId)?.school).toBe('Escola Nova');
 });
 

@@ -4,15 +4,11 @@ import { createTimer, REQUEST_TIMEOUT_MS } from '../concurrency';
 import type { ListenerPool } from './listenerPool';
 
 const HEARTBEAT_INTERVAL_MS = 60_000;
-/** How long events, sites and rooms may go without a listener after a reconnect. */
-const MAX_PAUSE_MS = 3 * 3_600_000;
 
 type Options = {
   services: Pick<Services, 'clock' | 'database'>;
   pool: ListenerPool;
   signal: AbortSignal;
-  /** The queries that rarely change, and are not worth reading again at every reconnect. */
-  getPausableQueryKeys(): string[];
   onHeartbeat(): void;
   /** The listeners are in sync with the server again. */
   onLive(): void;
@@ -25,7 +21,6 @@ export function createConnection({ services, pool, signal, ...callbacks }: Optio
   const heartbeatTimer = createTimer(signal);
   const timeoutTimer = createTimer(signal);
   let lastHeartbeatAt = clock.now();
-  let pausedAt: number | null = null;
   let isConnected = true;
   let wasLive = false;
   let hasTimedOut = false;
@@ -61,25 +56,10 @@ export function createConnection({ services, pool, signal, ...callbacks }: Optio
     callbacks.onChange();
   }
 
-  function resumeListeners() {
-    pausedAt = null;
-    pool.reopen('paused');
-  }
-
-  function resumeListenersIfDue() {
-    if (pausedAt !== null && Math.abs(clock.now() - pausedAt) > MAX_PAUSE_MS) resumeListeners();
-  }
-
-  function pauseListeners() {
-    pausedAt ??= lastHeartbeatAt;
-    callbacks.getPausableQueryKeys().forEach(pool.pause);
-    resumeListenersIfDue();
-  }
-
   function reconnect() {
     lastHeartbeatAt = clock.now();
     pool.markAllConnecting();
-    pool.reopen('failed');
+    pool.reopenFailed();
     // The SDK keeps retrying on its own schedule if this fails.
     database.reconnect().catch(noop);
     timeoutTimer.cancel();
@@ -88,14 +68,12 @@ export function createConnection({ services, pool, signal, ...callbacks }: Optio
 
   function reconnectIfStale() {
     if (!wasSuspended() && (pool.hasStatus('live') || hasAnswered())) return;
-    pauseListeners();
     reconnect();
   }
 
   function runHeartbeat() {
     if (wasSuspended()) reconnectIfStale();
     lastHeartbeatAt = clock.now();
-    resumeListenersIfDue();
     heartbeatTimer.schedule(runHeartbeat, HEARTBEAT_INTERVAL_MS);
     callbacks.onHeartbeat();
   }
@@ -112,13 +90,11 @@ export function createConnection({ services, pool, signal, ...callbacks }: Optio
     setConnected(value: boolean) {
       isConnected = value;
       hasTimedOut = false;
-      pauseListeners();
       if (isConnected) reconnect();
     },
 
     /** Resolves when every listener has answered or timed out; at once if the device is offline. */
     async refresh() {
-      resumeListeners();
       reconnect();
       if (isConnected && !hasAnswered())
         await new Promise<void>((resolve) => waiters.push(resolve));

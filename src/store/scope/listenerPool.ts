@@ -3,7 +3,7 @@ import type { Database, RawDocument, Unsubscribe } from '../../lib/services';
 import { createTimer, getBackoffMs } from '../concurrency';
 import { getQueryKey } from './documents';
 
-type ListenerStatus = 'connecting' | 'live' | 'paused' | 'failed';
+type ListenerStatus = 'connecting' | 'live' | 'failed';
 
 type Subscription = {
   query: DatabaseQuery;
@@ -12,7 +12,6 @@ type Subscription = {
 
 type Listener = Subscription & {
   status: ListenerStatus;
-  hasResult?: boolean;
   unsubscribe?: Unsubscribe;
 };
 
@@ -33,12 +32,10 @@ export function createListenerPool(database: Database, signal: AbortSignal, onEv
       if (listener.status !== 'failed') listener.status = 'connecting';
     };
     markConnecting();
-    listener.hasResult = false;
     listener.unsubscribe?.();
     listener.unsubscribe = database.subscribe(listener.query, {
       onResult(documents) {
         listener.status = 'live';
-        listener.hasResult = true;
         if (!hasStatus('failed')) retryCount = 0;
         listener.onResult(documents);
         onEvent();
@@ -55,13 +52,13 @@ export function createListenerPool(database: Database, signal: AbortSignal, onEv
     });
   }
 
-  function reopen(status: ListenerStatus) {
-    [...listeners.values()].filter((listener) => listener.status === status).forEach(openListener);
+  function reopenFailed() {
+    [...listeners.values()].filter(({ status }) => status === 'failed').forEach(openListener);
   }
 
   function retryFailed() {
     retryCount += 1;
-    reopen('failed');
+    reopenFailed();
   }
 
   /** Opens the listeners that are missing and closes those that are not in `subscriptions`. */
@@ -84,21 +81,13 @@ export function createListenerPool(database: Database, signal: AbortSignal, onEv
 
   return {
     setSubscriptions,
-    reopen,
+    reopenFailed,
     hasStatus,
     getStatus: (queryKey: string) => listeners.get(queryKey)?.status,
     markAllConnecting() {
       for (const listener of listeners.values()) {
         if (listener.status === 'live') listener.status = 'connecting';
       }
-    },
-    /** Closes a listener, unless it has yet to deliver a result since it was opened. */
-    pause(queryKey: string) {
-      const listener = listeners.get(queryKey);
-      if (!listener?.hasResult) return;
-      listener.unsubscribe?.();
-      listener.unsubscribe = undefined;
-      listener.status = 'paused';
     },
   };
 }

@@ -56,9 +56,5 @@ export function trackQueryResult(query: ScopeQuery, initialData: ScopeData) {
     includes: (change: DocumentChange) =>
       change.collection === collection && members.has(change.id),
     getMalformedPaths: () => malformedPaths,
-    /** Whether the query names its documents by id and every one of them is present and valid. */
-    hasAllNamedDocuments: () =>
-      query.filters.id !== undefined &&
-      members.size - malformedPaths.length === [query.filters.id].flat().length,
   };
 }

@@ -41,10 +41,6 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
     services,
     pool,
     signal,
-    getPausableQueryKeys: () =>
-      [...writer.getResults()].flatMap(([key, result]) =>
-        result.hasAllNamedDocuments() ? [key] : [],
-      ),
     onHeartbeat: refreshPlan,
     onLive: options.onLive,
     onChange: options.onChange,
@@ -72,7 +68,7 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
     if (!parsed.success || isEqual(parsed.data, cache.getMetadata().grant)) return;
     cache.updateMetadata({ grant: parsed.data });
     updatePlan();
-    pool.reopen('failed');
+    pool.reopenFailed();
   }
 
   function isCurrentSite(siteId: string): boolean {
