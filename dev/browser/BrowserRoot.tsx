@@ -5,6 +5,7 @@ import { createBrowserSecureStorage } from '../fakes/browserSecureStorage';
 import { createNetworkSwitch } from '../fakes/networkSwitch';
 import { browserAddress } from './browserAddress';
 import { createBrowserSystemSettings, setAppVisible } from './browserSystemSettings';
+import './coveredScreens.css';
 import { CONTROLS_READY_EVENT } from './devControls';
 import { installQrDecoder } from './qrDecoder';
 import { installVirtualCamera } from './virtualCamera';

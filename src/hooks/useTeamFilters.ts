@@ -1,22 +1,16 @@
 import { useMemo, useState } from 'react';
 import type { Shift } from '../../domain/fields';
 import { createSearchMatcher } from '../../domain/search';
-import {
-  countByWorkStatus,
-  getWorkStatus,
-  listSupervisors,
-  type WorkStatus,
-} from '../../domain/team';
+import { getWorkStatus, listSupervisors, type WorkStatus } from '../../domain/team';
 import { useAppState } from './useAppStore';
 import type { SiteSelection } from './useSiteSelection';
 import { useTeamMembers } from './useTeamMembers';
 
 export type TeamFilters = ReturnType<typeof useTeamFilters>;
 
-/** The Team list's filters, and the members and counts that they leave. */
+/** The Team list's filters, and the members that they leave. */
 export function useTeamFilters({ current, shifts }: SiteSelection) {
   const members = useTeamMembers(current?.site.id);
-  const workLogs = useAppState((state) => state.data.workLogs);
   const [chosenShift, setShift] = useState<Shift | 'all'>();
   const [chosenSupervisorId, setSupervisorId] = useState<string | null>(null);
   const [status, setStatus] = useState<WorkStatus | null>(null);
@@ -36,16 +30,13 @@ export function useTeamFilters({ current, shifts }: SiteSelection) {
       ),
     [members, shift, supervisorId],
   );
-  const counts = useMemo(
-    () => countByWorkStatus(selectedMembers, workLogs),
-    [selectedMembers, workLogs],
-  );
   const matchesQuery = useMemo(() => createSearchMatcher(query), [query]);
   const searchResults = useMemo(
     () => selectedMembers.filter(({ searchKey }) => matchesQuery(searchKey)),
     [selectedMembers, matchesQuery],
   );
-  const visibleMembers = status
+  const workLogs = useAppState((state) => status && state.data.workLogs);
+  const visibleMembers = workLogs
     ? searchResults.filter(
         ({ assignment }) => getWorkStatus(workLogs.get(assignment.id)) === status,
       )
@@ -64,7 +55,7 @@ export function useTeamFilters({ current, shifts }: SiteSelection) {
   return {
     visibleMembers,
     hasHiddenMatches,
-    counts,
+    selectedMembers,
     supervisors,
     shift,
     setShift,

@@ -13,7 +13,7 @@ const Stack = createNativeStackNavigator<SignedInStackParams>();
 export function SignedInNavigator() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="Main" component={MainTabNavigator} options={{ freezeOnBlur: true }} />
+      <Stack.Screen name="Main" component={MainTabNavigator} />
       <Stack.Screen name="CheckInReader" component={CheckInReaderScreen} />
       <Stack.Screen name="MemberReader" component={MemberReaderScreen} />
       <Stack.Screen name="TeamReader" component={TeamReaderScreen} />

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '../../domain/documents';
 import type { Shift } from '../../domain/fields';
-import { countByWorkStatus } from '../../domain/team';
+import { countByWorkStatus, type TeamMember } from '../../domain/team';
 import { WORK_KINDS, type WorkKind } from '../../domain/workScan';
 import { UnavailableScreen } from '../components/layout/UnavailableScreen';
 import { WorkReader } from '../components/team/WorkReader';
@@ -13,20 +13,23 @@ import { useWorkScanner } from '../hooks/useWorkScanner';
 import { joinParts } from '../i18n/format';
 import type { ScreenProps } from './types';
 
+/** A component of its own, so that a changed record does not render the whole reader. */
+function ScanProgress({ members, kind }: { members: readonly TeamMember[]; kind: WorkKind }) {
+  const { t } = useTranslation();
+  const workLogs = useAppState((state) => state.data.workLogs);
+  const { working, finished } = countByWorkStatus(members, workLogs);
+  const value = kind === 'start' ? working + finished : finished;
+  return t(`team.progress.${kind}`, { value, total: members.length });
+}
+
 function TeamReader({ site, shift }: { site: Site; shift: Shift }) {
   const { t } = useTranslation();
   const [kind, setKind] = useState<WorkKind>('start');
   const scanner = useWorkScanner({ site, shift, kind });
-  const workLogs = useAppState((state) => state.data.workLogs);
   const members = useMemo(
     () => scanner.members.filter(({ assignment }) => assignment.shift === shift),
     [scanner.members, shift],
   );
-  const { working, finished } = countByWorkStatus(members, workLogs);
-  const progress = {
-    value: kind === 'start' ? working + finished : finished,
-    total: members.length,
-  };
 
   return (
     <WorkReader
@@ -34,7 +37,7 @@ function TeamReader({ site, shift }: { site: Site; shift: Shift }) {
       scanner={scanner}
       site={site}
       title={joinParts([t('team.title'), t(`common.shifts.${shift}`)])}
-      subtitle={t(`team.progress.${kind}`, progress)}
+      subtitle={<ScanProgress members={members} kind={kind} />}
       instruction={t(`team.continuousInstruction.${kind}`)}
       header={
         <SegmentedControl

@@ -66,6 +66,8 @@ export function Screen({ title, onBack, footer, scrollable = true, refresh, chil
 /** Props for a FlashList that fills a screen. */
 export const LIST_PROPS = {
   tabIndex: 0,
+  // The default on phones; a browser's is twice that.
+  drawDistance: 250,
   contentContainerStyle: { padding: spacing.md },
   keyboardShouldPersistTaps: 'handled',
   // Anchoring the visible rows would scroll the header away whenever a filter widens.

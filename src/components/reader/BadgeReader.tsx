@@ -25,7 +25,7 @@ const RESULTS_HEIGHT_FRACTION = 0.22;
 
 type Props = {
   title: string;
-  subtitle: string;
+  subtitle: ReactNode;
   instruction: string;
   feedback: ScanFeedbackState;
   /** Staff badge codes that typed text may stand for. */

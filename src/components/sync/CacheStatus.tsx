@@ -14,9 +14,8 @@ type Props = { site: Site };
 function useUpdateTime(site: Site): string | null {
   const { t } = useTranslation();
   const now = useNow();
-  return useAppState(
-    ({ scopeStatus: { updatedAt } }) => updatedAt && formatDayAndTime(t, updatedAt, now, site),
-  );
+  const updatedAt = useAppState((state) => state.scopeStatus.updatedAt);
+  return updatedAt && formatDayAndTime(t, updatedAt, now, site);
 }
 
 export function OfflineReadiness({ site }: Props) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SHIFTS, type Shift } from '../../../domain/fields';
 import { ScanLineIcon } from '../../theme/icons';
@@ -8,7 +9,7 @@ import { Button } from '../ui/Button';
 type Props = { siteId: string; shift: Shift | 'all' };
 
 /** Asks for the shift first when the list shows both, since one badge can serve the two. */
-export function ContinuousScanButton({ siteId, shift }: Props) {
+export const ContinuousScanButton = memo(function ContinuousScanButton({ siteId, shift }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openReader = (readerShift: Shift) =>
@@ -28,4 +29,4 @@ export function ContinuousScanButton({ siteId, shift }: Props) {
       )}
     </Select>
   );
-}
+});

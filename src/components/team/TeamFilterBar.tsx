@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Shift } from '../../../domain/fields';
 import type { TeamFilters } from '../../hooks/useTeamFilters';
@@ -9,40 +10,58 @@ import { WorkStatusFilter } from './WorkStatusFilter';
 
 type Props = { shifts: readonly Shift[]; filters: TeamFilters };
 
-export function TeamFilterBar({ shifts, filters }: Props) {
+const ShiftFilter = memo(function ShiftFilter({
+  shifts,
+  shift,
+  setShift,
+}: Pick<Props, 'shifts'> & Pick<TeamFilters, 'shift' | 'setShift'>) {
   const { t } = useTranslation();
   const shiftValues = shifts.length > 1 ? [...shifts, 'all' as const] : shifts;
-  // Results follow the search box directly, unless a filter that narrows them is in use.
-  const hasFilters =
-    filters.query === '' || filters.status !== null || filters.supervisorId !== null;
+  return (
+    <SegmentedControl
+      label={t('common.shift')}
+      options={shiftValues.map((value) => ({ value, label: t(`common.shifts.${value}`) }))}
+      value={shift}
+      onChange={setShift}
+    />
+  );
+});
+
+const SupervisorFilter = memo(function SupervisorFilter({
+  supervisors,
+  supervisorId,
+  setSupervisorId,
+}: Pick<TeamFilters, 'supervisors' | 'supervisorId' | 'setSupervisorId'>) {
+  const { t } = useTranslation();
+  return (
+    <InlineSelect<string | null>
+      label={t('team.filterByTeam')}
+      options={[
+        { value: null, label: t('team.allTeams') },
+        ...supervisors.map(({ id, name }) => ({ value: id, label: t('team.teamOf', { name }) })),
+      ]}
+      value={supervisorId}
+      onChange={setSupervisorId}
+    />
+  );
+});
+
+/** The filters are memoized, so that a keystroke in the search field renders none of them. */
+export function TeamFilterBar({ shifts, filters }: Props) {
   return (
     <Column gap="sm">
-      <SegmentedControl
-        label={t('common.shift')}
-        options={shiftValues.map((value) => ({ value, label: t(`common.shifts.${value}`) }))}
-        value={filters.shift}
-        onChange={filters.setShift}
-      />
+      <ShiftFilter shifts={shifts} shift={filters.shift} setShift={filters.setShift} />
       <SearchField value={filters.query} onChangeText={filters.setQuery} />
-      {hasFilters && (
-        <WorkStatusFilter
-          counts={filters.counts}
-          value={filters.status}
-          onChange={filters.setStatus}
-        />
-      )}
-      {hasFilters && filters.supervisors.length > 1 && (
-        <InlineSelect<string | null>
-          label={t('team.filterByTeam')}
-          options={[
-            { value: null, label: t('team.allTeams') },
-            ...filters.supervisors.map(({ id, name }) => ({
-              value: id,
-              label: t('team.teamOf', { name }),
-            })),
-          ]}
-          value={filters.supervisorId}
-          onChange={filters.setSupervisorId}
+      <WorkStatusFilter
+        members={filters.selectedMembers}
+        value={filters.status}
+        onChange={filters.setStatus}
+      />
+      {filters.supervisors.length > 1 && (
+        <SupervisorFilter
+          supervisors={filters.supervisors}
+          supervisorId={filters.supervisorId}
+          setSupervisorId={filters.setSupervisorId}
         />
       )}
     </Column>

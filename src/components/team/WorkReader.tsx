@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next';
 import type { Site } from '../../../domain/documents';
 import { formatSiteTime } from '../../../domain/siteTime';
 import type { RecordedScan, WorkScanner } from '../../hooks/useWorkScanner';
-import { describeRecordedEntry } from '../../hooks/workFeedback';
 import { formatStaffName } from '../../i18n/format';
 import { CheckIcon } from '../../theme/icons';
 import { ConfirmDialog } from '../layout/ConfirmDialog';
 import { BadgeReader } from '../reader/BadgeReader';
-import { HistoryRow } from '../reader/HistoryRow';
 import { Button } from '../ui/Button';
+import { RecentScanRow } from './RecentScanRow';
 import { UndoDialog } from './UndoDialog';
 
 type Props = {
   scanner: WorkScanner;
   site: Site;
   title: string;
-  subtitle: string;
+  subtitle: ReactNode;
   instruction: string;
   header?: ReactNode;
   continuous?: boolean;
@@ -39,13 +38,9 @@ export function WorkReader({ scanner, site, isComplete, ...readerProps }: Props)
         getKnownCodes={scanner.getKnownCodes}
         onScan={scanner.handleScan}
         paused={isComplete || earlyEnd !== undefined || scanToUndo !== undefined}
-        history={scanner.recentScans.map((scan) => {
-          const { title, detail } = describeRecordedEntry(t, scan.assignment, scan.entry, site);
-          const action = { label: t('team.undo.button'), onPress: () => setScanToUndo(scan) };
-          return (
-            <HistoryRow key={scan.entry.actionId} title={title} detail={detail} action={action} />
-          );
-        })}
+        history={scanner.recentScans.map((scan) => (
+          <RecentScanRow key={scan.entry.actionId} scan={scan} site={site} onUndo={setScanToUndo} />
+        ))}
         footer={
           isComplete ? (
             <Button icon={CheckIcon} label={t('common.done')} onPress={navigation.goBack} />

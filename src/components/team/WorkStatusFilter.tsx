@@ -1,5 +1,12 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WORK_STATUSES, type WorkStatus } from '../../../domain/team';
+import {
+  countByWorkStatus,
+  WORK_STATUSES,
+  type TeamMember,
+  type WorkStatus,
+} from '../../../domain/team';
+import { useAppState } from '../../hooks/useAppStore';
 import { createThemedStyles, useColors } from '../../theme/styles';
 import { radius, spacing, type Tone } from '../../theme/tokens';
 import { Row } from '../ui/Stack';
@@ -13,15 +20,21 @@ const STATUS_TONES: Record<WorkStatus, Tone> = {
 };
 
 type Props = {
-  counts: Record<WorkStatus, number>;
+  members: readonly TeamMember[];
   value: WorkStatus | null;
   onChange: (status: WorkStatus | null) => void;
 };
 
-export function WorkStatusFilter({ counts, value, onChange }: Props) {
+export const WorkStatusFilter = memo(function WorkStatusFilter({
+  members,
+  value,
+  onChange,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const workLogs = useAppState((state) => state.data.workLogs);
+  const counts = countByWorkStatus(members, workLogs);
   return (
     <Row wrap>
       {WORK_STATUSES.map((status) => {
@@ -51,7 +64,7 @@ export function WorkStatusFilter({ counts, value, onChange }: Props) {
       })}
     </Row>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
