@@ -9,9 +9,9 @@ import { buildTable, type Columns, type Table } from './csvFile';
 import type { ExportData } from './exportData';
 import { LOCATION_COLUMNS, sortByLocation, type LocationRow } from './locationColumns';
 
-type RoomShift = { roomId: string; siteId: string; shift: Shift };
+type SiteRoomShift = { roomId: string; siteId: string; shift: Shift };
 
-function getSiteShiftKey({ siteId, shift }: Omit<RoomShift, 'roomId'>): string {
+function getSiteShiftKey({ siteId, shift }: Omit<SiteRoomShift, 'roomId'>): string {
   return `${siteId}/${shift}`;
 }
 
@@ -32,7 +32,7 @@ function buildRoomRows(data: ExportData) {
     );
 
   /** The shifts with staff or with a candidate count of their own; failing that, all the event's. */
-  const findShiftsInUse = (room: Room): RoomShift[] => {
+  const findShiftsInUse = (room: Room): SiteRoomShift[] => {
     const shifts = SHIFTS.filter(
       (shift) =>
         staffByRoom.has(getRoomRecordId({ roomId: room.id, shift })) ||

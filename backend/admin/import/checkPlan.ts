@@ -108,6 +108,14 @@ export function findWarnings(context: PlanContext, listed: readonly ListedAssign
     ...listed
       .filter(({ assignment }) => staffUsers.get(assignment.staffId)?.active === false)
       .map(({ row }) => `${row.name} (row ${row.rowNumber}) is inactive and cannot sign in`),
+    ...listed
+      .filter(
+        ({ row, assignment }) => row.status === undefined && assignment.status !== 'confirmed',
+      )
+      .map(
+        ({ row, assignment }) =>
+          `${row.name} (row ${row.rowNumber}) stays ${assignment.status}: the sheet has no SITUAÇÃO column`,
+      ),
     ...filterInForce(assignments)
       .filter((assignment) => assignment.supervisorId && !hasValidSupervisor(assignment))
       .map(

@@ -77,7 +77,8 @@ export function planAssignments(
       arrivalTime: parseSiteTime(options.date, row.arrivalTime, site.utcOffsetMinutes),
       // A column filled down with the coordinator's CPF names them on their own row too.
       supervisorId: row.supervisorCpf === row.cpf ? null : (supervisorId ?? null),
-      status: row.status ?? 'confirmed',
+      // A sheet without a status column must not restore the access of a cancelled person.
+      status: (row.status === undefined ? previous?.status : row.status) ?? 'confirmed',
     };
   };
 

@@ -157,6 +157,14 @@ describe('a later import', () => {
     },
   );
 
+  it('keeps a cancellation, with a warning, when the sheet has no status column', () => {
+    getAssignments('Lívia').forEach((assignment) => (assignment.status = 'cancelled'));
+    expect(importRecords([pick(getRecord('Lívia'), REQUIRED_TITLES)])).toMatchObject({
+      writes: [],
+      warnings: [expect.stringMatching(/Lívia.*stays cancelled/)],
+    });
+  });
+
   it('cancels missing assignments on request, and restores one that returns', () => {
     const plan = importRecords(ROSTER_RECORDS.slice(0, -1), { cancelMissing: true });
     expect(plan).toMatchObject({
