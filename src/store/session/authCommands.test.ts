@@ -36,6 +36,21 @@ test('a code request survives a kill, and its verification signs in', async () =
   expect(phone.state).toMatchObject({ session: { status: 'signedIn' }, codeRequest: null });
 });
 
+test('a sign-in that loses the network after its code was consumed succeeds on a retry', async () => {
+  const { phone, proctor, requestCode } = await createSignedOutPhone();
+  await requestCode();
+  phone.device.callHandlers.verifyAccessCode = vi.fn(() => {
+    phone.setNetwork('offline');
+    return { token: proctor.authId };
+  });
+  await expect(phone.store.verifyAccessCode('012345')).rejects.toMatchObject({ code: 'offline' });
+
+  phone.setNetwork('online');
+  await phone.store.verifyAccessCode('012345');
+  expect(phone.state.session.status).toBe('signedIn');
+  expect(phone.device.callHandlers.verifyAccessCode).toHaveBeenCalledOnce();
+});
+
 test('a lock sets a deadline that a resend keeps, and the request expires after it', async () => {
   const { phone, requestCode } = await createSignedOutPhone();
   phone.device.callHandlers.verifyAccessCode = () =>

@@ -1,5 +1,6 @@
-import { noop } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
+import type { CallableRequest } from '../../../domain/callables';
 import { staffUserSchema, type StaffUser } from '../../../domain/documents';
 import { ServiceError } from '../../../domain/serviceError';
 import type { RawDocument, Services, Unsubscribe } from '../../lib/services';
@@ -45,6 +46,7 @@ export function createAuthCommands(options: Options): AuthCommands {
   const { services, state, deviceStorage, sessions } = options;
   const { auth, callFunction, clock } = services;
   const getDeadline = (seconds: number) => clock.now() + seconds * 1000;
+  let lastExchange: { request: CallableRequest<'verifyAccessCode'>; token: string } | null = null;
 
   /** Storage is needed only to survive a kill, so its failure does not stop the sign-in. */
   async function setCodeRequest(codeRequest: CodeRequest | null) {
@@ -67,6 +69,14 @@ export function createAuthCommands(options: Options): AuthCommands {
       throw error;
     }
     await setCodeRequest(null);
+  }
+
+  /** A code works once, so its token is kept for a retry of a sign-in that the network interrupts. */
+  async function exchangeCode(request: CallableRequest<'verifyAccessCode'>): Promise<string> {
+    if (lastExchange && isEqual(lastExchange.request, request)) return lastExchange.token;
+    const { token } = await runWithDeadline(() => callFunction('verifyAccessCode', request));
+    lastExchange = { request, token };
+    return token;
   }
 
   return {
@@ -94,10 +104,9 @@ export function createAuthCommands(options: Options): AuthCommands {
       if (!codeRequest) throw new ServiceError('invalid_request');
       const { cpf, email } = codeRequest;
       try {
-        const { token } = await runWithDeadline(() =>
-          callFunction('verifyAccessCode', { cpf, email, code }),
-        );
+        const token = await exchangeCode({ cpf, email, code });
         await signIn(() => auth.signInWithToken(token));
+        lastExchange = null;
       } catch (error) {
         if (error instanceof ServiceError && error.code === 'code_locked') {
           const lockedUntil = getDeadline(error.retryAfterSeconds ?? 0);
