@@ -21,7 +21,7 @@ export const PASSWORD_RULES = [
   { name: 'digit', pattern: /\d/ },
 ] as const;
 
-export const passwordSchema = z
+const passwordSchema = z
   .string()
   .refine((text) => PASSWORD_RULES.every(({ pattern }) => pattern.test(text)), 'password_weak');
 

@@ -1,8 +1,12 @@
+import { addHours } from 'date-fns/addHours';
 import { getCheckInWindow, type CheckInWindow } from './checkInWindow';
 import type { Assignment, ExamEvent, Room, Site } from './documents';
 import { SHIFTS } from './fields';
 import type { ScopeData } from './scopeData';
 import { getSiteDate } from './siteTime';
+
+/** Work ends and envelope receipts keep arriving for this long after a shift has ended. */
+const SHIFT_GRACE_HOURS = 2;
 
 export type ScheduleItem = {
   assignment: Assignment;
@@ -46,7 +50,9 @@ export function isPastItem(item: ScheduleItem, now: string): boolean {
 
 /** Picks from a sorted schedule: the shift under way, else the last of today, the next, or the last. */
 export function findCurrentItem(items: readonly ScheduleItem[], now: string) {
-  const unfinished = items.find(({ window }) => now <= window.closesAt);
+  const unfinished = items.find(
+    ({ window }) => now <= addHours(window.closesAt, SHIFT_GRACE_HOURS).toISOString(),
+  );
   const lastToday = items.filter((item) => isEventToday(item, now)).at(-1);
   const isUnfinishedImminent =
     unfinished && (isEventToday(unfinished, now) || now >= unfinished.window.opensAt);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useIsForeground } from './useIsForeground';
 
@@ -31,7 +31,7 @@ export function useCameraAccess() {
 
   return {
     status: getStatus(),
-    reportFailure: () => setHasFailed(true),
+    reportFailure: useCallback(() => setHasFailed(true), []),
     retryAccess: () => {
       setHasFailed(false);
       void requestPermission();

@@ -29,18 +29,25 @@ export function useSiteSelection(roles: readonly Role[]) {
   const current = findCurrentItem(chosenItems.length > 0 ? chosenItems : items, now);
   const siteId = current?.site.id;
 
+  // Fixed per site, so that the clock never changes the shift between two records.
+  const [initialItem, setInitialItem] = useState(current);
+  if (initialItem?.site.id !== siteId) setInitialItem(current);
+  const shifts = SHIFTS.filter((shift) =>
+    items.some(({ site, assignment }) => site.id === siteId && assignment.shift === shift),
+  );
+
   useEffect(() => {
     if (siteId) store.loadSite(siteId);
   }, [store, siteId]);
 
   return {
-    /** The user's own assignment at the selected site for the shift under way. */
+    /** One of the user's own assignments at the selected site. */
     current,
     /** One item per site. */
     options: [...new Map(items.map((item) => [item.site.id, item])).values()],
-    shifts: SHIFTS.filter((shift) =>
-      items.some(({ site, assignment }) => site.id === siteId && assignment.shift === shift),
-    ),
+    shifts,
+    defaultShift:
+      shifts.find((shift) => shift === initialItem?.assignment.shift) ?? shifts[0] ?? 'morning',
     loadedSite: useLoadedSite(siteId),
     selectSite,
   };

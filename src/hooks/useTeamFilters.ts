@@ -9,7 +9,7 @@ import { useTeamMembers } from './useTeamMembers';
 export type TeamFilters = ReturnType<typeof useTeamFilters>;
 
 /** The Team list's filters, and the members that they leave. */
-export function useTeamFilters({ current, shifts }: SiteSelection) {
+export function useTeamFilters({ current, shifts, defaultShift }: SiteSelection) {
   const members = useTeamMembers(current?.site.id);
   const [chosenShift, setShift] = useState<Shift | 'all'>();
   const [chosenSupervisorId, setSupervisorId] = useState<string | null>(null);
@@ -19,7 +19,7 @@ export function useTeamFilters({ current, shifts }: SiteSelection) {
   // A choice made at another site may not exist at this one.
   const supervisors = useMemo(() => listSupervisors(members), [members]);
   const supervisorId = supervisors.find(({ id }) => id === chosenSupervisorId)?.id ?? null;
-  const shift = (shifts.length > 1 ? chosenShift : undefined) ?? current?.assignment.shift ?? 'all';
+  const shift = (shifts.length > 1 ? chosenShift : undefined) ?? defaultShift;
 
   const selectedMembers = useMemo(
     () =>
@@ -50,7 +50,8 @@ export function useTeamFilters({ current, shifts }: SiteSelection) {
   }
 
   const hasHiddenMatches =
-    visibleMembers.length === 0 && members.some(({ searchKey }) => matchesQuery(searchKey));
+    (query !== '' || visibleMembers.length === 0) &&
+    members.filter(({ searchKey }) => matchesQuery(searchKey)).length > visibleMembers.length;
 
   return {
     visibleMembers,

@@ -93,7 +93,7 @@ export function useWorkScanner({ site, shift, kind, assignmentId }: Options) {
     if (match.type === 'match') return requestEntry(kind, match.assignment);
     refuseScan(
       describeMismatch(t, match),
-      'assignment' in match ? match.assignment.staffId : undefined,
+      match.type === 'otherShift' ? match.assignment.staffId : undefined,
     );
   }
 

@@ -43,13 +43,8 @@ export function describeMismatch(
   t: TFunction,
   match: Exclude<BadgeMatch, { type: 'match' }>,
 ): ScanFeedback {
-  const title = t(`team.scan.${match.type}.title`);
-  const detail =
-    'assignment' in match
-      ? t(`team.scan.${match.type}.detail`, {
-          name: formatStaffName(t, match.assignment),
-          shift: t(`common.shifts.${match.assignment.shift}`),
-        })
-      : t(`team.scan.${match.type}.detail`);
-  return { tone: 'error', title, detail };
+  const refusal = { tone: 'error', title: t(`team.scan.${match.type}.title`) } as const;
+  if (!('assignment' in match)) return { ...refusal, detail: t(`team.scan.${match.type}.detail`) };
+  const name = formatStaffName(t, match.assignment);
+  return { ...refusal, detail: t(`team.scan.badgeHolder.${match.assignment.shift}`, { name }) };
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   abbreviateCode,
+  formatCountdown,
   formatDayAndTime,
   formatEventDate,
   formatRoomLabel,
@@ -41,4 +42,8 @@ test('abbreviates a long code to one line and keeps its end', () => {
   expect(abbreviateCode('https://example.com/candidates?registration=0042817')).toBe(
     'https://ex…ration=0042817',
   );
+});
+
+test('shows hours only in a countdown that has them', () => {
+  expect([9, 900, 85_805].map(formatCountdown)).toEqual(['0:09', '15:00', '23:50:05']);
 });

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ptBR } from 'date-fns/locale/pt-BR';
@@ -44,7 +45,8 @@ export function formatDayAndTime(
 }
 
 export function formatCountdown(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+  const pattern = totalSeconds >= secondsInHour ? 'H:mm:ss' : 'm:ss';
+  return formatSiteTime(new Date(totalSeconds * 1000).toISOString(), 0, pattern);
 }
 
 /** "204" and "B-12" need their noun; "Auditório" and "Sala 3" already have one. */

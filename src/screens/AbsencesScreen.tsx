@@ -31,7 +31,7 @@ export function AbsencesScreen({ route }: ScreenProps<'Absences'>) {
   return (
     <AbsenceCountForm
       roomShift={roomShift}
-      onBack={report && (() => setIsEditingCount(false))}
+      onCancel={() => setIsEditingCount(false)}
       onSaved={(declaredCount) => {
         setIsEditingCount(false);
         if (declaredCount > (report?.codes.length ?? 0)) openReader();

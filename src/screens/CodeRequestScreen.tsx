@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { staffIdentitySchema, type StaffIdentity } from '../../domain/callables';
@@ -34,16 +35,18 @@ export function CodeRequestScreen({ route }: ScreenProps<'CodeRequest'>) {
     await store.requestAccessCode({ ...identity, locale });
     navigation.navigate('CodeEntry');
   });
-  const cancellation = useCommand(() => {
-    navigation.dispatch(StackActions.popTo('SignIn'));
-    return store.cancelCodeRequest();
-  });
   const submitForm = handleSubmit(request.run);
+
+  // However the user leaves, the next person on this phone must not find their CPF.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void store.cancelCodeRequest()),
+    [navigation, store],
+  );
 
   return (
     <Screen
       title={t('access.requestTitle')}
-      onBack={cancellation.run}
+      onBack={() => navigation.dispatch(StackActions.popTo('SignIn'))}
       footer={
         <>
           <ErrorNotice errorCode={request.errorCode} />

@@ -21,10 +21,9 @@ export function RoomsScreen() {
   const { t } = useTranslation();
   const refresh = useRefresh();
   const selection = useSiteSelection(ROOM_ROLES);
-  const { loadedSite: site, shifts, current } = selection;
+  const { loadedSite: site, shifts, defaultShift } = selection;
   const [chosenShift, setShift] = useState<Shift>();
-  const shift =
-    shifts.find((value) => value === chosenShift) ?? current?.assignment.shift ?? 'morning';
+  const shift = shifts.find((value) => value === chosenShift) ?? defaultShift;
   const { rooms, reportedCount, receivedCount } = useRoomList(site?.id, shift);
 
   return (

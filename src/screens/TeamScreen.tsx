@@ -19,11 +19,7 @@ import { useSiteSelection } from '../hooks/useSiteSelection';
 import { useTeamFilters, type TeamFilters } from '../hooks/useTeamFilters';
 import { SearchXIcon, UsersIcon } from '../theme/icons';
 
-function EmptyTeam({
-  filters: { hasHiddenMatches, query, clearFilters },
-}: {
-  filters: TeamFilters;
-}) {
+function EmptyTeam({ filters: { hasHiddenMatches, query } }: { filters: TeamFilters }) {
   const { t } = useTranslation();
   const unfilteredCause = query === '' ? 'noMembers' : 'noMatch';
   const cause = hasHiddenMatches ? 'filtered' : unfilteredCause;
@@ -32,11 +28,7 @@ function EmptyTeam({
       icon={cause === 'noMembers' ? UsersIcon : SearchXIcon}
       title={t(`team.empty.${cause}.title`)}
       message={t(`team.empty.${cause}.message`)}
-    >
-      {hasHiddenMatches && (
-        <Button variant="secondary" label={t('team.clearFilters')} onPress={clearFilters} />
-      )}
-    </EmptyState>
+    />
   );
 }
 
@@ -71,6 +63,11 @@ export function TeamScreen() {
             {site && <StaleDataNotice site={site} />}
             {site && <TeamFilterBar shifts={selection.shifts} filters={filters} />}
           </Column>
+        }
+        ListFooterComponent={
+          filters.hasHiddenMatches ? (
+            <Button variant="text" label={t('team.clearFilters')} onPress={filters.clearFilters} />
+          ) : null
         }
         ListEmptyComponent={site ? <EmptyTeam filters={filters} /> : <MissingDataState />}
       />

@@ -82,6 +82,9 @@ test('five wrong codes show the lock countdown, and the password still works', a
   await expect(findText(page, /Try again in 1[45]:\d\d/)).toBeVisible();
 
   await pressButton(page, 'Back');
+  await page.evaluate(() => history.back());
+  await pressButton(page, 'Use access code');
+  await expect(findField(page, 'CPF')).toHaveValue('');
   await pressButton(page, 'Back');
   await submitPassword(page, site.proctor.email, TEST_PASSWORD);
   await expect(findButton(page, 'Check in')).toBeVisible();

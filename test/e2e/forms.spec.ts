@@ -79,6 +79,8 @@ test('a complaint keeps its text through errors and Back, and is sent once on a 
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Keep editing');
+  await page.evaluate(() => history.back());
+  await pressButton(page, 'Keep editing');
   await phone.setOffline(true);
   await pressButton(page, 'Send complaint');
   await expect(page.getByRole('alert')).toHaveText('You are offline. Connect and try again.');

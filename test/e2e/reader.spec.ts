@@ -18,7 +18,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { seedSite } from './support/seedSite';
 
-test('holds the camera only while the reader is open and the app is in the foreground', async ({
+test('holds the camera and a wake lock only while the reader is in use', async ({
   page,
   phone,
   site,
@@ -26,9 +26,16 @@ test('holds the camera only while the reader is open and the app is in the foreg
   await startSession(phone, site.proctor);
   await expect(findButton(page, 'Check in')).toBeVisible();
   expect(await phone.camera.countRequests()).toBe(0);
+  await page.evaluate(() => {
+    navigator.wakeLock.request = async () => {
+      window.hasWakeLock = true;
+      return { release: async () => (window.hasWakeLock = false) };
+    };
+  });
 
   await pressButton(page, 'Check in');
   await phone.camera.waitForFrames(1);
+  expect(await page.evaluate(() => window.hasWakeLock)).toBe(true);
   await pressButton(page, 'Turn torch on');
   await pressButton(page, 'Zoom in');
   await expect(findButton(page, /^(Turn torch off|Zoom out)$/)).toHaveCount(2);
@@ -39,6 +46,7 @@ test('holds the camera only while the reader is open and the app is in the foreg
   await expect(findScanResult(page)).toContainText('This badge is not yours');
   await pressButton(page, 'Close reader');
   await expect.poll(phone.camera.countLiveStreams).toBe(0);
+  expect(await page.evaluate(() => window.hasWakeLock)).toBe(false);
 });
 
 test('resumes by itself after the camera is allowed in Settings', async ({ page, phone, site }) => {
@@ -95,6 +103,24 @@ test('counts a held code once, flags it on return, and ignores one outside the f
   );
   await camera.waitForFrames(8, ['left', 'right']);
   await expect(findScanResult(page)).toContainText('Absence no. 3 recorded');
+});
+
+test('accepts exactly the drawn frame when the preview is not square', async ({
+  page,
+  phone,
+  site,
+}) => {
+  await phone.signIn(site.proctor);
+  await pressButton(page, 'Check in');
+  await phone.camera.show({ text: 'left of the frame', x: 0.22, y: 0.5, size: 0.2 });
+  await phone.camera.waitForFrames(3, ['left of the frame']);
+  await expect(findScanResult(page)).toHaveCount(0);
+  await phone.camera.show({ text: 'inside its right edge', x: 0.7, y: 0.5, size: 0.2 });
+  await expect(findScanResult(page)).toContainText('This badge is not yours');
+
+  await page.setViewportSize({ width: 390, height: 400 });
+  await phone.camera.show(site.proctor.badgeCode);
+  await expect(findText(page, 'Recorded by you')).toBeVisible();
 });
 
 test('takes any text up to 512 characters, and keeps scanning after a refusal', async ({

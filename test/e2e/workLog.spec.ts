@@ -197,3 +197,36 @@ test('an entry appears on a second phone, and follows the person to another team
   });
   await expect(findTeamRow(page, name)).toHaveCount(0);
 });
+
+test('before the exam day, the reader records nothing until the user confirms', async ({
+  page,
+  phone,
+}) => {
+  const { supervisor, proctor } = await seedSite({ arrivalTime: addHours(new Date(), 48) });
+  await phone.signIn(supervisor);
+  await openTab(page, 'Team');
+  await pressButton(page, 'Scan badges in a row');
+  await expect(page.getByRole('dialog')).toContainText('The exam is not today');
+  await phone.camera.show(proctor.badgeCode);
+  await phone.camera.waitForFrames(2, [proctor.badgeCode]);
+  await pressButton(page.getByRole('dialog'), 'Back');
+  await expect(page.getByRole('checkbox', { name: 'Working: 0' })).toBeVisible();
+
+  await pressButton(page, 'Scan badges in a row');
+  await pressButton(page, 'Record anyway');
+  await expect(findScanResult(page)).toContainText(proctor.name);
+  await pressButton(page, 'Close reader');
+  await expect(findTeamRow(page, proctor.name)).toContainText('Time needs review');
+});
+
+test('the selected shift does not change with the clock', async ({ page, phone }) => {
+  const { supervisor } = await seedSite({ shifts: ['morning', 'afternoon'] });
+  await startSession(phone, supervisor);
+  await phone.setOffline(true);
+  await openTab(page, 'Team');
+  await page.clock.setSystemTime(addHours(new Date(), 9));
+  await openTab(page, 'Rooms');
+  await expect(page.getByRole('radio', { name: 'Afternoon' })).toBeChecked();
+  await openTab(page, 'Team');
+  await expect(page.getByRole('radio', { name: 'Morning' })).toBeChecked();
+});

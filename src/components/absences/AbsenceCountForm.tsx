@@ -8,9 +8,11 @@ import {
   getExpectedCandidates,
 } from '../../../domain/absenceDraft';
 import { useEnqueueCommand } from '../../hooks/useCommand';
+import { useEarlyUseWarning } from '../../hooks/useEarlyUseWarning';
 import type { RoomShiftData } from '../../hooks/useRoomShift';
 import { ConfirmDialog } from '../layout/ConfirmDialog';
 import { DiscardGuard } from '../layout/DiscardGuard';
+import { EarlyUseDialog } from '../layout/EarlyUseDialog';
 import { Screen } from '../layout/Screen';
 import { RoomHeading } from '../rooms/RoomHeading';
 import { Button } from '../ui/Button';
@@ -20,11 +22,16 @@ import { FormField } from '../ui/FormField';
 type Props = {
   roomShift: RoomShiftData;
   onSaved: (declaredCount: number) => void;
-  onBack?: () => void;
+  onCancel: () => void;
 };
 
-export function AbsenceCountForm({ roomShift: { room, shift, report }, onSaved, onBack }: Props) {
+export function AbsenceCountForm({
+  roomShift: { room, site, shift, report },
+  onSaved,
+  onCancel,
+}: Props) {
   const { t } = useTranslation();
+  const earlyUse = useEarlyUseWarning(site);
   const expectedCount = getExpectedCandidates(room, shift);
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, handleSubmit, formState } = useForm({
@@ -48,7 +55,6 @@ export function AbsenceCountForm({ roomShift: { room, shift, report }, onSaved, 
   return (
     <Screen
       title={t('absences.title')}
-      onBack={onBack}
       footer={<Button label={getButtonLabel()} loading={save.isPending} onPress={submitForm} />}
     >
       <RoomHeading room={room} shift={shift} />
@@ -63,6 +69,14 @@ export function AbsenceCountForm({ roomShift: { room, shift, report }, onSaved, 
         onSubmitEditing={() => void submitForm()}
       />
       <ErrorNotice errorCode={save.errorCode} />
+      {report && (
+        <Button
+          variant="text"
+          label={t('absences.keepCount', { declared: report.declaredCount })}
+          onPress={onCancel}
+        />
+      )}
+      {earlyUse && <EarlyUseDialog {...earlyUse} />}
       <DiscardGuard hasUnsavedInput={formState.isDirty} />
       {isConfirming && (
         <ConfirmDialog
@@ -72,7 +86,7 @@ export function AbsenceCountForm({ roomShift: { room, shift, report }, onSaved, 
             declared: count,
             expected: expectedCount,
           })}
-          confirmLabel={t('absences.aboveExpected.confirm', { declared: count })}
+          confirmLabel={t('absences.keepCount', { declared: count })}
           cancelLabel={t('absences.aboveExpected.cancel')}
           onConfirm={saveCount}
           onClose={() => setIsConfirming(false)}

@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -77,6 +78,7 @@ export function CodeEntryForm({ request, onVerified }: Props) {
           />
         </>
       )}
+      {resendSeconds > secondsInHour && <Notice tone="warning" message={t('access.dailyLimit')} />}
       <Button
         variant="secondary"
         label={

@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { findEffectiveEntry } from '../../../domain/entries';
 import { buildReceiptActions, createReceiptFormSchema } from '../../../domain/receiptForm';
 import { useEnqueueCommand } from '../../hooks/useCommand';
+import { useEarlyUseWarning } from '../../hooks/useEarlyUseWarning';
 import type { RoomShiftData } from '../../hooks/useRoomShift';
 import { formatAuthorship } from '../../i18n/format';
 import { UsersIcon } from '../../theme/icons';
 import { DiscardGuard } from '../layout/DiscardGuard';
+import { EarlyUseDialog } from '../layout/EarlyUseDialog';
 import { Screen } from '../layout/Screen';
 import { RoomHeading } from '../rooms/RoomHeading';
 import { Button } from '../ui/Button';
@@ -24,6 +26,7 @@ type Props = { roomShift: RoomShiftData };
 
 export function ReceiptForm({ roomShift: { room, site, shift, receipt } }: Props) {
   const { t } = useTranslation();
+  const earlyUse = useEarlyUseWarning(site);
   const navigation = useNavigation();
   const save = useEnqueueCommand();
   const [isPicking, setIsPicking] = useState(false);
@@ -120,6 +123,7 @@ export function ReceiptForm({ roomShift: { room, site, shift, receipt } }: Props
       />
       {existing && <FormField control={control} name="reason" label={t('envelopes.reason')} />}
 
+      {earlyUse && <EarlyUseDialog {...earlyUse} />}
       <DiscardGuard hasUnsavedInput={formState.isDirty && !save.isQueued} />
       {isPicking && (
         <StaffPicker

@@ -12,7 +12,7 @@ test('prefers the raw text to the parsed text, and returns nothing else but the 
   });
 });
 
-test.each([{ data: '' }, { data: ' \n' }, { data: 'null' }, { data: 'null', raw: '' }])(
+test.each([{ data: '' }, { data: ' \n' }, { data: 'null' }, { data: 'null', raw: 'null' }])(
   'ignores the empty read %j',
   (read) => {
     expect(readDetection({ ...read, bounds })).toBeUndefined();

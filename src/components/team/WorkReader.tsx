@@ -3,10 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '../../../domain/documents';
 import { formatSiteTime } from '../../../domain/siteTime';
+import { useEarlyUseWarning } from '../../hooks/useEarlyUseWarning';
 import type { RecordedScan, WorkScanner } from '../../hooks/useWorkScanner';
 import { formatStaffName } from '../../i18n/format';
 import { CheckIcon } from '../../theme/icons';
 import { ConfirmDialog } from '../layout/ConfirmDialog';
+import { EarlyUseDialog } from '../layout/EarlyUseDialog';
 import { BadgeReader } from '../reader/BadgeReader';
 import { Button } from '../ui/Button';
 import { RecentScanRow } from './RecentScanRow';
@@ -30,6 +32,7 @@ export function WorkReader({ scanner, site, isComplete, ...readerProps }: Props)
   const navigation = useNavigation();
   const [scanToUndo, setScanToUndo] = useState<RecordedScan>();
   const { earlyEnd } = scanner;
+  const earlyUse = useEarlyUseWarning(site);
   return (
     <>
       <BadgeReader
@@ -37,7 +40,7 @@ export function WorkReader({ scanner, site, isComplete, ...readerProps }: Props)
         feedback={scanner.feedback}
         getKnownCodes={scanner.getKnownCodes}
         onScan={scanner.handleScan}
-        paused={isComplete || earlyEnd !== undefined || scanToUndo !== undefined}
+        paused={Boolean(isComplete || earlyUse || earlyEnd || scanToUndo)}
         history={scanner.recentScans.map((scan) => (
           <RecentScanRow key={scan.entry.actionId} scan={scan} site={site} onUndo={setScanToUndo} />
         ))}
@@ -47,6 +50,7 @@ export function WorkReader({ scanner, site, isComplete, ...readerProps }: Props)
           ) : undefined
         }
       />
+      {earlyUse && <EarlyUseDialog {...earlyUse} />}
       {scanToUndo && (
         <UndoDialog
           {...scanToUndo}
