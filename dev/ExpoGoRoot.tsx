@@ -6,7 +6,10 @@ import { createDevServices } from './createDevServices';
 import { resolveEmulatorHost } from './resolveEmulatorHost';
 
 const host = resolveEmulatorHost(Constants.expoConfig?.hostUri);
-const services = createDevServices({ host, ports: DEV_PORTS }, expoSecureStorage);
+const services = createDevServices(
+  { host, ports: DEV_PORTS },
+  { secureStorage: expoSecureStorage },
+);
 
 export function ExpoGoRoot() {
   return <App services={services} />;

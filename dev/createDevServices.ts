@@ -1,16 +1,18 @@
-import { createServices } from '../src/lib/createServices';
-import type { SecureStorage } from '../src/lib/services';
+import { createServices, type ServiceOptions } from '../src/lib/createServices';
 import { connectEmulators } from './connectEmulators';
 import { DEMO_FIREBASE_OPTIONS, type EmulatorAddress } from './constants';
 import { createFakeMediaStore } from './fakes/fakeMediaStore';
 import { createFakePushService } from './fakes/fakePushService';
 
 /** The production services, connected to the emulators, with fakes for push and media. */
-export function createDevServices(address: EmulatorAddress, secureStorage: SecureStorage) {
+export function createDevServices(
+  address: EmulatorAddress,
+  storageOptions: Pick<ServiceOptions, 'secureStorage' | 'createAuthPersistence'>,
+) {
   return {
     ...createServices({
       firebaseOptions: DEMO_FIREBASE_OPTIONS,
-      secureStorage,
+      ...storageOptions,
       onFirebaseInitialized: (clients) => connectEmulators(clients, address),
     }),
     pushService: createFakePushService(),

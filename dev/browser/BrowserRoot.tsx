@@ -3,6 +3,7 @@ import type { AppStore } from '../../src/store/types';
 import { createDevServices } from '../createDevServices';
 import { createBrowserSecureStorage } from '../fakes/browserSecureStorage';
 import { createNetworkSwitch } from '../fakes/networkSwitch';
+import { createBrowserAuthPersistence } from './authPersistence';
 import { browserAddress } from './browserAddress';
 import { createBrowserSystemSettings, setAppVisible } from './browserSystemSettings';
 import './coveredScreens.css';
@@ -18,7 +19,10 @@ document.head.insertAdjacentHTML(
 
 const camera = installVirtualCamera();
 const decoder = installQrDecoder();
-const devServices = createDevServices(browserAddress, createBrowserSecureStorage(localStorage));
+const devServices = createDevServices(browserAddress, {
+  secureStorage: createBrowserSecureStorage(localStorage),
+  createAuthPersistence: createBrowserAuthPersistence,
+});
 const network = createNetworkSwitch(window.fetch.bind(window), devServices.networkStatus);
 window.fetch = network.fetch;
 

@@ -5,6 +5,7 @@ import { initializeAuth } from 'firebase/auth';
 import { disableNetwork, getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { onTestFinished, vi } from 'vitest';
+import { createBrowserAuthPersistence } from '../../../dev/browser/authPersistence';
 import { connectEmulators } from '../../../dev/connectEmulators';
 import { DEMO_FIREBASE_OPTIONS } from '../../../dev/constants';
 import type { StaffMember } from '../../../dev/data/generateSite';
@@ -13,7 +14,6 @@ import { readStackAddress } from '../../../dev/stack/stackAddress';
 import { waitUntil } from '../../../dev/stack/waitUntil';
 import { FUNCTIONS_REGION } from '../../../domain/callables';
 import { createAuthService } from '../../../src/lib/auth';
-import { createAuthPersistence } from '../../../src/lib/authPersistence';
 import { createAuthStorage } from '../../../src/lib/authStorage';
 import { createCallFunction } from '../../../src/lib/callables';
 import { createDatabase } from '../../../src/lib/database';
@@ -28,7 +28,6 @@ import { startFaultProxy } from './faultProxy';
 export const STATE_TIMEOUT_MS = 150_000;
 
 vi.setConfig({ testTimeout: 2 * STATE_TIMEOUT_MS });
-vi.mock('react-native', () => ({ Platform: { OS: 'web' } }));
 
 /** The real store on the real Firebase services. Its calls pass through `proxy`. */
 export async function startPhone(storage = createFakeStorage()) {
@@ -39,7 +38,7 @@ export async function startPhone(storage = createFakeStorage()) {
 
   // Auth's storage key includes the app's name, so a restart on `storage` must reuse it.
   const app = initializeApp(DEMO_FIREBASE_OPTIONS, storage.id);
-  const auth = initializeAuth(app, { persistence: createAuthPersistence(authStorage) });
+  const auth = initializeAuth(app, { persistence: createBrowserAuthPersistence(authStorage) });
   const firestore = getFirestore(app);
   const functions = getFunctions(app, FUNCTIONS_REGION);
   connectEmulators(
