@@ -51,6 +51,10 @@ export async function createPhone(page: Page) {
   }
 
   async function open(urlPath = '/'): Promise<void> {
+    // A killed process gets no lifecycle event. An upload started on unload would also bypass routes.
+    await page.evaluate(() =>
+      addEventListener('visibilitychange', (event) => event.stopImmediatePropagation(), true),
+    );
     await page.goto(urlPath);
     await waitForStart();
   }
