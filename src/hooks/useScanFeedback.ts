@@ -2,6 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Vibration } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 import type { ActionErrorCode } from '../../domain/actions/results';
 import type { IconComponent } from '../theme/icons';
 
@@ -15,12 +16,16 @@ export type ScanFeedback = {
   action?: { label: string; onPress: () => void };
 };
 
+/** A store, so that a result renders only its subscribers, and in the frame of its record. */
+export type ScanFeedbackStore = StoreApi<ScanFeedback | undefined>;
+
 export type ScanFeedbackState = ReturnType<typeof useScanFeedback>;
 
 /** The result of the latest scan. Exam rooms are silent, so it is shown and felt but never heard. */
 export function useScanFeedback() {
   const { t } = useTranslation();
-  const [latest, setLatest] = useState<ScanFeedback>();
+  const [store] = useState(() => createStore<ScanFeedback | undefined>(() => undefined));
+  const setLatest = (feedback: ScanFeedback | undefined) => store.setState(feedback, true);
 
   function showFeedback(feedback: ScanFeedback) {
     if (feedback.tone === 'success') {
@@ -37,5 +42,5 @@ export function useScanFeedback() {
     showFeedback({ tone: 'error', title: t('reader.notSaved'), detail: t(`errors.${errorCode}`) });
   }
 
-  return { latest, showFeedback, showRefusal, clearFeedback: () => setLatest(undefined) };
+  return { store, showFeedback, showRefusal, clearFeedback: () => setLatest(undefined) };
 }

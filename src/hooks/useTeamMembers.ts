@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { listTeamMembers, type TeamMember } from '../../domain/team';
+import { useDeferredValue, useMemo } from 'react';
+import { countByWorkStatus, listTeamMembers, type TeamMember } from '../../domain/team';
 import { useAppState, useServices } from './useAppStore';
 import { useLoadedSite } from './useSiteSelection';
 
@@ -15,6 +15,12 @@ export function useTeamMembers(siteId: string | undefined): TeamMember[] {
         : [],
     [assignments, grant, siteId, clock],
   );
+}
+
+/** Deferred, so that counting never delays the result of a scan. */
+export function useWorkCounts(members: readonly TeamMember[]) {
+  const workLogs = useDeferredValue(useAppState((state) => state.data.workLogs));
+  return useMemo(() => countByWorkStatus(members, workLogs), [members, workLogs]);
 }
 
 /** An assignment in the user's scope with its site, once that site's records are loaded. */

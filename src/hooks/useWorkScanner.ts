@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Assignment, Site } from '../../domain/documents';
 import { findEffectiveWork } from '../../domain/entries';
@@ -68,7 +68,9 @@ export function useWorkScanner({ site, shift, kind, assignmentId }: Options) {
 
     if (result.status === 'queued') {
       if (!entry) return;
-      setRecentScans((scans) => [{ assignment, entry }, ...scans].slice(0, MAX_RECENT_SCANS));
+      startTransition(() =>
+        setRecentScans((scans) => [{ assignment, entry }, ...scans].slice(0, MAX_RECENT_SCANS)),
+      );
       feedback.showFeedback(describeRecordedEntry(t, assignment, entry, site));
     } else if (result.errorCode === 'already_recorded' && entry) {
       feedback.showFeedback(describeRepeatedEntry(t, assignment, entry, site));

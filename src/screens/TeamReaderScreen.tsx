@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Site } from '../../domain/documents';
 import type { Shift } from '../../domain/fields';
-import { countByWorkStatus, type TeamMember } from '../../domain/team';
+import type { TeamMember } from '../../domain/team';
 import { WORK_KINDS, type WorkKind } from '../../domain/workScan';
 import { UnavailableScreen } from '../components/layout/UnavailableScreen';
 import { WorkReader } from '../components/team/WorkReader';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
-import { useAppState } from '../hooks/useAppStore';
 import { useLoadedSite } from '../hooks/useSiteSelection';
+import { useWorkCounts } from '../hooks/useTeamMembers';
 import { useWorkScanner } from '../hooks/useWorkScanner';
 import { joinParts } from '../i18n/format';
 import type { ScreenProps } from './types';
@@ -16,8 +16,7 @@ import type { ScreenProps } from './types';
 /** A component of its own, so that a changed record does not render the whole reader. */
 function ScanProgress({ members, kind }: { members: readonly TeamMember[]; kind: WorkKind }) {
   const { t } = useTranslation();
-  const workLogs = useAppState((state) => state.data.workLogs);
-  const { working, finished } = countByWorkStatus(members, workLogs);
+  const { working, finished } = useWorkCounts(members);
   const value = kind === 'start' ? working + finished : finished;
   return t(`team.progress.${kind}`, { value, total: members.length });
 }

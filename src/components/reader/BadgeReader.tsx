@@ -118,7 +118,7 @@ export function BadgeReader({
           <CameraPreview
             torch={isTorchOn}
             paused={paused}
-            frameContent={<ScanFrame feedback={feedback.latest} />}
+            frameContent={<ScanFrame feedbackStore={feedback.store} />}
             onScan={handleCode}
             onError={camera.reportFailure}
           />
@@ -137,11 +137,12 @@ export function BadgeReader({
               : { maxHeight: resultsHeight },
           ]}
         >
-          {(feedback.latest || !hasManualEntry) && (
-            <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-              <ScanResultBanner feedback={feedback.latest} instruction={instruction} />
-            </View>
-          )}
+          <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+            <ScanResultBanner
+              feedbackStore={feedback.store}
+              instruction={hasManualEntry ? null : instruction}
+            />
+          </View>
           {history}
         </ScrollView>
         {footer ??

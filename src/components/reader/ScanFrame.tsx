@@ -1,15 +1,17 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import type { ScanFeedback } from '../../hooks/useScanFeedback';
+import { useStore } from 'zustand';
+import type { ScanFeedbackStore } from '../../hooks/useScanFeedback';
 import { createThemedStyles, useColors } from '../../theme/styles';
 import { radius } from '../../theme/tokens';
 
 const HIGHLIGHT_DURATION_MS = 900;
 
-type Props = { feedback: ScanFeedback | undefined };
+type Props = { feedbackStore: ScanFeedbackStore };
 
 /** Takes the colour of each result for a moment, so that two alike results are told apart. */
-export function ScanFrame({ feedback }: Props) {
+export function ScanFrame({ feedbackStore }: Props) {
+  const feedback = useStore(feedbackStore);
   const styles = useStyles();
   const colors = useColors();
   const [expiredFeedback, setExpiredFeedback] = useState(feedback);

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import type { ScanFeedback } from '../../hooks/useScanFeedback';
+import { useStore } from 'zustand';
+import type { ScanFeedbackStore } from '../../hooks/useScanFeedback';
 import { ScanLineIcon } from '../../theme/icons';
 import { useColors } from '../../theme/styles';
 import { radius, spacing } from '../../theme/tokens';
@@ -10,10 +11,11 @@ import { TONE_ICONS } from '../ui/Notice';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-type Props = { feedback: ScanFeedback | undefined; instruction: string };
+type Props = { feedbackStore: ScanFeedbackStore; instruction: string | null };
 
 /** The latest result, which stays until the next scan. Before the first, the instruction. */
-export function ScanResultBanner({ feedback, instruction }: Props) {
+export function ScanResultBanner({ feedbackStore, instruction }: Props) {
+  const feedback = useStore(feedbackStore);
   const colors = useColors();
 
   // Keyed on the object, so that a result is announced even when its text equals the last one.
@@ -23,6 +25,7 @@ export function ScanResultBanner({ feedback, instruction }: Props) {
   }, [feedback]);
 
   if (!feedback) {
+    if (instruction === null) return null;
     return (
       <Column style={[styles.banner, { backgroundColor: colors.primaryTint }]}>
         <Row gap="gap">

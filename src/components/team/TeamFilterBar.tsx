@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Shift } from '../../../domain/fields';
@@ -25,7 +26,7 @@ const ShiftFilter = memo(function ShiftFilter({
       onChange={setShift}
     />
   );
-});
+}, isEqual);
 
 const SupervisorFilter = memo(function SupervisorFilter({
   supervisors,

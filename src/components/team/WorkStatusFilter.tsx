@@ -1,12 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  countByWorkStatus,
-  WORK_STATUSES,
-  type TeamMember,
-  type WorkStatus,
-} from '../../../domain/team';
-import { useAppState } from '../../hooks/useAppStore';
+import { WORK_STATUSES, type TeamMember, type WorkStatus } from '../../../domain/team';
+import { useWorkCounts } from '../../hooks/useTeamMembers';
 import { createThemedStyles, useColors } from '../../theme/styles';
 import { radius, spacing, type Tone } from '../../theme/tokens';
 import { Row } from '../ui/Stack';
@@ -25,46 +20,55 @@ type Props = {
   onChange: (status: WorkStatus | null) => void;
 };
 
-export const WorkStatusFilter = memo(function WorkStatusFilter({
-  members,
-  value,
-  onChange,
-}: Props) {
+type TileProps = Pick<Props, 'onChange'> & {
+  status: WorkStatus;
+  count: number;
+  isSelected: boolean;
+};
+
+const StatusTile = memo(function StatusTile({ status, count, isSelected, onChange }: TileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const workLogs = useAppState((state) => state.data.workLogs);
-  const counts = countByWorkStatus(members, workLogs);
+  const tone = STATUS_TONES[status];
+  const label = t(`team.statuses.${status}`);
   return (
-    <Row wrap>
-      {WORK_STATUSES.map((status) => {
-        const tone = STATUS_TONES[status];
-        const isSelected = status === value;
-        const label = t(`team.statuses.${status}`);
-        return (
-          <Touchable
-            key={status}
-            role="checkbox"
-            aria-checked={isSelected}
-            aria-label={`${label}: ${counts[status]}`}
-            onPress={() => onChange(isSelected ? null : status)}
-            style={[
-              styles.tile,
-              isSelected && { borderColor: colors[tone], backgroundColor: colors[`${tone}Tint`] },
-            ]}
-          >
-            <Text variant="heading" color={tone}>
-              {counts[status]}
-            </Text>
-            <Text variant="small" color={isSelected ? tone : 'neutral'}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`${label}: ${count}`}
+      onPress={() => onChange(isSelected ? null : status)}
+      style={[
+        styles.tile,
+        isSelected && { borderColor: colors[tone], backgroundColor: colors[`${tone}Tint`] },
+      ]}
+    >
+      <Text variant="heading" color={tone}>
+        {count}
+      </Text>
+      <Text variant="small" color={isSelected ? tone : 'neutral'}>
+        {label}
+      </Text>
+    </Touchable>
   );
 });
+
+export function WorkStatusFilter({ members, value, onChange }: Props) {
+  const counts = useWorkCounts(members);
+  return (
+    <Row wrap>
+      {WORK_STATUSES.map((status) => (
+        <StatusTile
+          key={status}
+          status={status}
+          count={counts[status]}
+          isSelected={status === value}
+          onChange={onChange}
+        />
+      ))}
+    </Row>
+  );
+}
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {

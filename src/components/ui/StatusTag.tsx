@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../../theme/icons';
 import { useColors } from '../../theme/styles';
@@ -8,7 +9,7 @@ import { Text } from './Text';
 
 type Props = { label: string; tone?: Tone; icon?: IconComponent };
 
-export function StatusTag({ label, tone = 'neutral', icon }: Props) {
+export const StatusTag = memo(function StatusTag({ label, tone = 'neutral', icon }: Props) {
   const colors = useColors();
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -18,7 +19,7 @@ export function StatusTag({ label, tone = 'neutral', icon }: Props) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {
