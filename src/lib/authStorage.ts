@@ -1,4 +1,5 @@
-import { noop, retry } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { retry } from 'es-toolkit/function/retry';
 import type { EncryptedStorage } from './services';
 
 const RETRY_OPTIONS = { delay: 1000 };

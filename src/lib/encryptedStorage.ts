@@ -3,6 +3,8 @@ import type { Cipher, EncryptedStorage, KeyValueStorage, SecureStorage } from '.
 
 /** Starts every stored value. docs/offline.md describes the format and how to change it. */
 const FORMAT_PREFIX = 'v1:';
+/** A large upload rewrites most of the cache after each batch, so speed matters more than size. */
+const DEFLATE_OPTIONS = { level: 1 } as const;
 
 type Dependencies = {
   keyValueStorage: KeyValueStorage;
@@ -44,7 +46,9 @@ export async function openEncryptedStorage(
   }
 
   async function encodeValue(value: unknown) {
-    return FORMAT_PREFIX + (await encrypt(deflateSync(strToU8(JSON.stringify(value)))));
+    return (
+      FORMAT_PREFIX + (await encrypt(deflateSync(strToU8(JSON.stringify(value)), DEFLATE_OPTIONS)))
+    );
   }
 
   async function decodeValue(text: string): Promise<unknown> {

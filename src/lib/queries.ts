@@ -1,4 +1,7 @@
-import { chunk, difference, union, uniq } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { uniq } from 'es-toolkit/array/uniq';
 import {
   collection,
   doc,

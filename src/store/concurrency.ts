@@ -1,4 +1,7 @@
-import { delay, Mutex, TimeoutError, withTimeout } from 'es-toolkit';
+import { TimeoutError } from 'es-toolkit/error/TimeoutError';
+import { delay } from 'es-toolkit/promise/delay';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { ServiceError } from '../../domain/serviceError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { createStore } from 'zustand/vanilla';
 import type { Services, Unsubscribe } from '../lib/services';
 import { runWithDeadline } from './concurrency';

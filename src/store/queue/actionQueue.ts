@@ -1,4 +1,7 @@
-import { difference, differenceBy, noop, uniqBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { noop } from 'es-toolkit/function/noop';
 import type { Action } from '../../../domain/actions/schemas';
 import { getRoomRecordId } from '../../../domain/records';
 import type { EncryptedStorage } from '../../lib/services';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { z } from 'zod';
 import type { EncryptedStorage } from '../../lib/services';
 import { createSerialExecutor } from '../concurrency';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { shallow } from 'zustand/vanilla/shallow';
 import { applyActions } from '../../../domain/actions/applyAction';
 import type { ActionContext } from '../../../domain/actions/outcome';

@@ -1,4 +1,6 @@
-import { attemptAsync, pick, throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
+import { pick } from 'es-toolkit/object/pick';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import type { Action } from '../../../domain/actions/schemas';
 import type { CallableResponse } from '../../../domain/callables';
 import { isClockSkewExcessive } from '../../../domain/entries';

@@ -1,4 +1,6 @@
-import { groupBy, mapValues, noop } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { noop } from 'es-toolkit/function/noop';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { EncryptedStorage } from '../../lib/services';
 import { createSerialExecutor, createTimeSlicer } from '../concurrency';
 import {

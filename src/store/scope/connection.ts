@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { Services } from '../../lib/services';
 import { createTimer, REQUEST_TIMEOUT_MS } from '../concurrency';
 import type { ListenerPool } from './listenerPool';

@@ -1,5 +1,6 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
-import { isEqual, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Assignment } from '../../../domain/documents';
 import { createScopeData, type ScopeCollection, type ScopeData } from '../../../domain/scopeData';
 import type { EncryptedStorage } from '../../lib/services';

@@ -1,4 +1,8 @@
-import { difference, intersection, isEqual, union, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
+import { union } from 'es-toolkit/array/union';
+import { uniq } from 'es-toolkit/array/uniq';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { staffGrantSchema, staffUserSchema, type StaffUser } from '../../../domain/documents';
 import type { DatabaseQuery, ScopeQuery } from '../../lib/queries';
 import type { RawDocument, Services } from '../../lib/services';

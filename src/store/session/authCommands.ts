@@ -1,4 +1,5 @@
-import { isEqual, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { StoreApi } from 'zustand/vanilla';
 import type { CallableRequest } from '../../../domain/callables';
 import { staffUserSchema, type StaffUser } from '../../../domain/documents';

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { isEqual, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { StoreApi } from 'zustand/vanilla';
 import type { StaffUser } from '../../../domain/documents';
 import { ACCESS_CODE_VALIDITY_MINUTES } from '../../../domain/limits';
