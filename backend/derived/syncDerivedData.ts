@@ -1,7 +1,8 @@
-import { chunk, forEachAsync, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { assignmentSchema, staffUserSchema } from '../../domain/documents';
 import type { SyncDependencies } from '../dependencies';
+import { forEachWriteBatch } from '../firestore/forEachWriteBatch';
 import { isWriteConflict } from '../firestore/optimisticWrites';
 import { parseSnapshot } from '../firestore/parseSnapshot';
 import { findDocumentsByField, readDocumentsById } from '../firestore/readDocuments';
@@ -10,8 +11,6 @@ import { syncAuthAccounts, type AccountResult } from './authAccounts';
 import { planDerivedWrites, type PlannedWrite, type SourceData } from './derivedWrites';
 
 const MAX_PASSES = 10;
-const WRITE_BATCH_SIZE = 500;
-const WRITE_OPTIONS = { concurrency: 4 };
 
 async function readSourceData(
   { database, onMalformed }: SyncDependencies,
@@ -73,7 +72,7 @@ async function commitWrites(database: Firestore, writes: readonly PlannedWrite[]
       if (!isWriteConflict(error)) throw error;
     }
   };
-  await forEachAsync(chunk(writes, WRITE_BATCH_SIZE), commitBatch, WRITE_OPTIONS);
+  await forEachWriteBatch(writes, commitBatch);
 }
 
 /**

@@ -1,12 +1,12 @@
 import { chunk } from 'es-toolkit';
 import type { FirebaseDependencies } from '../../backend/dependencies';
 import { syncDerivedData } from '../../backend/derived/syncDerivedData';
+import { forEachWriteBatch } from '../../backend/firestore/forEachWriteBatch';
 import { serializeDocument } from '../../backend/firestore/serializeDocument';
 import { staffUserSchema } from '../../domain/documents';
 import type { Dataset } from './generateSite';
 import { TEST_PASSWORD } from './people';
 
-const WRITE_BATCH_SIZE = 500;
 const ACCOUNT_BATCH_SIZE = 25;
 
 function listDocuments({ events, sites, rooms, staff }: Dataset) {
@@ -38,11 +38,11 @@ export async function seedDataset(
       ),
     );
   }
-  for (const documents of chunk(listDocuments(dataset), WRITE_BATCH_SIZE)) {
+  await forEachWriteBatch(listDocuments(dataset), async (documents) => {
     const batch = database.batch();
     for (const { path, data } of documents) batch.set(database.doc(path), serializeDocument(data));
     await batch.commit();
-  }
+  });
   await syncDerivedData(
     { database, auth },
     dataset.staff.map(({ id }) => id),

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { chunk, forEachAsync } from 'es-toolkit';
 import { staffUserSchema } from '../../../domain/documents';
 import { RECORD_COLLECTIONS } from '../../../domain/records';
 import { syncDerivedData } from '../../derived/syncDerivedData';
+import { forEachWriteBatch } from '../../firestore/forEachWriteBatch';
 import { serializeDocument } from '../../firestore/serializeDocument';
 import type { CommandContext } from '../commandContext';
 import { findDocuments, findEvent, loadEventDocuments } from '../eventData';
@@ -14,9 +14,6 @@ import { formatSummary } from './formatSummary';
 import type { ImportOptions, StoredState } from './planContext';
 import { IMPORTED_COLLECTIONS, planImport, type DocumentChange } from './planImport';
 import type { RecordConflict } from './recordConflicts';
-
-const WRITE_BATCH_SIZE = 500;
-const WRITE_OPTIONS = { concurrency: 4 };
 
 function assertNoErrors(errors: readonly string[]): void {
   if (errors.length === 0) return;
@@ -85,7 +82,7 @@ function writeChanges(
       writtenCount += batchChanges.length;
       onProgress(writtenCount, changes.length);
     };
-    return forEachAsync(chunk(changes, WRITE_BATCH_SIZE), writeBatch, WRITE_OPTIONS);
+    return forEachWriteBatch(changes, writeBatch);
   });
 }
 
