@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { drawScene, type PresentedCode } from './drawScene';
 
-const FRAME_INTERVAL_MS = 50;
+/** Unlike a real camera, this one runs on the app's thread, so an unchanged scene is drawn rarely. */
+const IDLE_FRAME_INTERVAL_MS = 250;
 
 const ERROR_NAMES = {
   denied: 'NotAllowedError',
@@ -38,8 +39,14 @@ export function installVirtualCamera() {
       const settings = { ...track.getSettings(), facingMode: 'environment' };
       track.getSettings = () => settings;
     }
-    const frameTimer = setInterval(() => {
-      if (!stream.active) return clearInterval(frameTimer);
+    const frameTimer = setInterval(drawFrame, IDLE_FRAME_INTERVAL_MS);
+    const unsubscribe = state.subscribe(drawFrame);
+
+    function drawFrame() {
+      if (!stream.active) {
+        clearInterval(frameTimer);
+        return unsubscribe();
+      }
       const video = [...document.querySelectorAll('video')].find(
         ({ srcObject }) => srcObject === stream,
       );
@@ -48,7 +55,7 @@ export function installVirtualCamera() {
       canvas.width = video.clientWidth;
       canvas.height = video.clientHeight;
       drawScene(canvas, state.getState().codes);
-    }, FRAME_INTERVAL_MS);
+    }
     streams.push(stream);
     return stream;
   }

@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import type { StaffUser } from '../../domain/documents';
 import type { Services } from '../lib/services';
 import type { AppState, AppStore } from '../store/types';
@@ -23,8 +23,21 @@ export function useAppStore(): AppStore {
   return useAppContext().store;
 }
 
+/** A covered screen catches up when it regains focus, so a scan renders only the reader. */
 export function useAppState<Selection>(selector: (state: AppState) => Selection): Selection {
-  return useStore(useAppStore().state, selector);
+  const { state } = useAppStore();
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const subscriptions = [
+        state.subscribe(() => navigation?.isFocused() !== false && listener()),
+        navigation?.addListener('focus', listener),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [state, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => selector(state.getState()));
 }
 
 export function useStaffUser(): StaffUser {

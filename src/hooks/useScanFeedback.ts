@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Vibration } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
@@ -25,7 +25,7 @@ export type ScanFeedbackState = ReturnType<typeof useScanFeedback>;
 export function useScanFeedback() {
   const { t } = useTranslation();
   const [store] = useState(() => createStore<ScanFeedback | undefined>(() => undefined));
-  const setLatest = (feedback: ScanFeedback | undefined) => store.setState(feedback, true);
+  const clearFeedback = useCallback(() => store.setState(undefined, true), [store]);
 
   function showFeedback(feedback: ScanFeedback) {
     if (feedback.tone === 'success') {
@@ -35,12 +35,12 @@ export function useScanFeedback() {
       // iOS disables haptics, though not the vibration motor, while the camera runs.
       Vibration.vibrate(REFUSAL_VIBRATION_PATTERN_MS);
     }
-    setLatest(feedback);
+    store.setState(feedback, true);
   }
 
   function showRefusal(errorCode: ActionErrorCode | 'storage_failed') {
     showFeedback({ tone: 'error', title: t('reader.notSaved'), detail: t(`errors.${errorCode}`) });
   }
 
-  return { store, showFeedback, showRefusal, clearFeedback: () => setLatest(undefined) };
+  return { store, showFeedback, showRefusal, clearFeedback };
 }

@@ -19,7 +19,6 @@ export const EMPTY_USER_STATE: UserState = {
   settledActions: [],
   quarantinedCount: 0,
   hasUnseenQuarantine: false,
-  isSyncing: false,
   clockSkewMs: null,
 };
 

@@ -83,7 +83,6 @@ export type AppState = {
   hasUnseenQuarantine: boolean;
   /** The device reports no connection, or it reports one and requests keep failing. */
   isOffline: boolean;
-  isSyncing: boolean;
   /** Server time minus device time, or null before the first reply. */
   clockSkewMs: number | null;
 };

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildDraftAction } from '../../../domain/absenceDraft';
+import { buildDraftAction, type RoomShift } from '../../../domain/absenceDraft';
 import type { AbsenceReport } from '../../../domain/records';
 import { useEnqueueCommand } from '../../hooks/useCommand';
 import { abbreviateCode } from '../../i18n/format';
@@ -14,30 +15,38 @@ type Props = {
   onRemoved?: () => void;
 };
 
-export function AbsenceCodeList({ report, editable, newestFirst, onRemoved }: Props) {
+type RowProps = RoomShift & Pick<Props, 'editable' | 'onRemoved'> & { code: string; index: number };
+
+const CodeRow = memo(function CodeRow({ code, index, editable, onRemoved, ...target }: RowProps) {
   const { t } = useTranslation();
   const removal = useEnqueueCommand(onRemoved);
-
-  function removeCode(code: string) {
+  const removeCode = () =>
     removal.run((data) => [
-      buildDraftAction(data, report, ({ codes }) => ({
+      buildDraftAction(data, target, ({ codes }) => ({
         codes: codes.filter((item) => item !== code),
       })),
     ]);
-  }
+  return (
+    <>
+      <HistoryRow
+        title={`${index + 1}. ${abbreviateCode(code)}`}
+        action={editable ? { label: t('absences.remove'), onPress: removeCode } : undefined}
+      />
+      <ErrorNotice errorCode={removal.errorCode} />
+    </>
+  );
+});
 
-  const rows = report.codes.map((code, index) => (
-    <HistoryRow
-      key={code}
-      title={`${index + 1}. ${abbreviateCode(code)}`}
-      action={
-        editable ? { label: t('absences.remove'), onPress: () => removeCode(code) } : undefined
-      }
-    />
+export function AbsenceCodeList({
+  report: { roomId, shift, codes },
+  newestFirst,
+  ...rowProps
+}: Props) {
+  const rows = codes.map((code, index) => (
+    <CodeRow key={code} code={code} index={index} roomId={roomId} shift={shift} {...rowProps} />
   ));
   return (
-    <Column gap={editable ? undefined : 'sm'}>
-      <ErrorNotice errorCode={removal.errorCode} />
+    <Column gap={rowProps.editable ? undefined : 'sm'}>
       {newestFirst ? rows.reverse() : rows}
     </Column>
   );

@@ -8,7 +8,7 @@ import {
 } from '../../../test/fakes/actionInputs';
 import { CALL_FAULTS } from '../../../test/fakes/callFaults';
 import { advanceTime, createScenario } from '../../../test/fakes/scenario';
-import { DRAFT_UPLOAD_INTERVAL_MS } from './syncLoop';
+import { DRAFT_UPLOAD_INTERVAL_MS, UPLOAD_DELAY_MS } from './syncLoop';
 
 async function createProctorPhone() {
   const { backend, proctor, createPhone } = createScenario();
@@ -45,7 +45,6 @@ test.each(Object.keys(CALL_FAULTS))(
       pendingActions: [],
       settledActions: [{ status: 'applied' }],
       isOffline: false,
-      isSyncing: false,
     });
   },
 );
@@ -111,7 +110,7 @@ test('repeated failures count as offline while the device reports a connection',
   const { phone, checkIn } = await createProctorPhone();
   phone.device.callFaults = ['htmlReply', 'htmlReply'];
   await checkIn();
-  await advanceTime(0);
+  await advanceTime(UPLOAD_DELAY_MS);
   expect(phone.state.isOffline).toBe(false);
   await phone.store.sendPendingActions();
   expect(phone.state.isOffline).toBe(true);
@@ -135,7 +134,7 @@ test('rapid drafts are coalesced, and a check-in is not delayed by them', async 
 
   await scanAbsence();
   await phone.store.enqueueActions(() => [buildScan('recordCheckIn', roomSupervisor.assignment)]);
-  await advanceTime(0);
+  await advanceTime(UPLOAD_DELAY_MS);
   expect(phone.state.pendingActions).toEqual([]);
 });
 

@@ -11,6 +11,8 @@ import { createTimer, getBackoffMs, runWithDeadline } from '../concurrency';
 import type { PendingAction } from '../types';
 import type { ActionQueue } from './actionQueue';
 
+/** Lets the screen paint the result of a scan before the request is encoded. */
+export const UPLOAD_DELAY_MS = 50;
 export const DRAFT_UPLOAD_INTERVAL_MS = 15_000;
 
 export type SyncReply = CallableResponse<'syncActions'>;
@@ -121,7 +123,6 @@ export function createSyncLoop({ services, queue, signal, ...callbacks }: Option
       callbacks.onChange();
     });
     activeRun = { controller, completion };
-    callbacks.onChange();
     return completion;
   }
 
@@ -130,8 +131,7 @@ export function createSyncLoop({ services, queue, signal, ...callbacks }: Option
     activeRun = null;
   }
 
-  // The zero delay lets the screen show the result of a scan before the request is encoded.
-  const scheduleRun = () => uploadTimer.schedule(() => hasWork() && run(), 0);
+  const scheduleRun = () => uploadTimer.schedule(() => hasWork() && run(), UPLOAD_DELAY_MS);
   const scheduleDraftRun = throttle(scheduleRun, DRAFT_UPLOAD_INTERVAL_MS, { signal });
   const hasWork = () => queue.getPending().length > 0 || hasRequestFailed || clockSample === null;
   signal.addEventListener('abort', abortRun);
@@ -139,7 +139,6 @@ export function createSyncLoop({ services, queue, signal, ...callbacks }: Option
   return {
     run,
     getStatus: () => ({
-      isSyncing: activeRun !== null,
       isFailing,
       clockSkewMs: clockSample?.skewMs ?? null,
     }),
