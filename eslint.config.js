@@ -74,6 +74,21 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Metro does not tree-shake, so a root import would add the whole package to the app.
+  {
+    files: ['{domain,src}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['date-fns', 'es-toolkit', 'lucide-react-native'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Import each function or icon from its own module.',
+        })),
+      ],
+    },
+  },
   // Playwright reads a fixture's dependencies from its destructured first parameter.
   {
     files: ['test/e2e/**/*.ts'],
