@@ -46,10 +46,11 @@ export async function startPhone(storage = createFakeStorage()) {
     { host, ports: { ...ports, functions: proxy.port } },
   );
 
+  const database = createDatabase(firestore);
   const networkStatus = createEmitter<boolean>();
   const store = createAppStore({
     auth: createAuthService(auth, authStorage, secureStorage),
-    database: createDatabase(firestore),
+    database,
     queries: queryBuilders,
     callFunction: createCallFunction(functions),
     openStorage,
@@ -71,6 +72,7 @@ export async function startPhone(storage = createFakeStorage()) {
     store,
     storage,
     auth,
+    database,
     proxy,
     close,
     getState,

@@ -1,5 +1,5 @@
 import { delay, range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { SHIFTS } from '../../../domain/fields';
 import {
   buildReceipt,
@@ -29,6 +29,8 @@ test('760 queued actions drain through cut connections, none lost or doubled', a
   await batch.commit();
   const phone = await startSignedInPhone(coordinator);
   await phone.setConnected(false);
+  // The listeners stay offline: the emulator would resend their whole results after every write.
+  vi.spyOn(phone.database, 'reconnect').mockResolvedValue();
 
   // Each revert and each end is valid only after the action before it, so order is checked too.
   for (const assignment of listAssignments(site)) {
