@@ -94,5 +94,5 @@ export function MainTabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: fontFamily.semibold, fontSize: 12, lineHeight: 16 },
+  label: { fontFamily: fontFamily.semibold, fontSize: 11, lineHeight: 16, letterSpacing: -0.2 },
 });

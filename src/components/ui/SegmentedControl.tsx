@@ -54,7 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.neutralTint,
   },
   darkTrack: { backgroundColor: colors.neutralFill },
-  target: { flexGrow: 1, minWidth: '33%', padding: spacing.xs },
+  target: { flexGrow: 1, minWidth: '30%', padding: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
