@@ -5,6 +5,7 @@ import {
   listSiteRecords,
   openTeamReader,
   requestCode,
+  requireRecentLogin,
   saveNewPassword,
   signOut,
   startSession,
@@ -130,17 +131,7 @@ test('a demand for a recent login is met with a code on the same screen, and the
   await phone.camera.scan(badgeCode);
   await expect(findText(page, 'Saved on this phone')).toBeVisible();
 
-  // The Auth emulator never raises this error by itself.
-  await page.route(
-    /accounts:update/,
-    (route) =>
-      route.fulfill({
-        status: 400,
-        headers: { 'access-control-allow-origin': '*' },
-        json: { error: { message: 'CREDENTIAL_TOO_OLD_LOGIN_AGAIN' } },
-      }),
-    { times: 1 },
-  );
+  await requireRecentLogin(page);
   await saveNewPassword(page, 'another2027');
   await expect(findText(page, `we sent a code to ${email}`)).toBeVisible();
   await findField(page, '6-digit code').fill(await waitForAccessCode(email));

@@ -16,6 +16,7 @@ export function RecoveryView({ cause, onRetry }: Props) {
       <EmptyState
         icon={TriangleAlertIcon}
         tone="warning"
+        headingLevel={1}
         title={t(`common.recovery.${cause}.title`)}
         message={t(`common.recovery.${cause}.message`)}
       >

@@ -13,15 +13,16 @@ type Props = {
   tone?: Tone;
   title: string;
   message: string;
+  headingLevel?: 1 | 2;
   children?: ReactNode;
 };
 
-export function EmptyState({ icon, tone, title, message, children }: Props) {
+export function EmptyState({ icon, tone, title, message, headingLevel = 2, children }: Props) {
   return (
     <Column gap="md" style={styles.container}>
       <IconTile icon={icon} tone={tone} large />
       <Column gap="xs" style={styles.text}>
-        <Text variant="heading" headingLevel={2} centered>
+        <Text variant="heading" headingLevel={headingLevel} centered>
           {title}
         </Text>
         <Text color="neutral" centered>

@@ -28,6 +28,20 @@ export async function saveNewPassword(page: Page, password: string): Promise<voi
   await pressButton(page, 'Save password');
 }
 
+/** Fails the next password change as production does. The Auth emulator never raises this error. */
+export async function requireRecentLogin(page: Page): Promise<void> {
+  await page.route(
+    /accounts:update/,
+    (route) =>
+      route.fulfill({
+        status: 400,
+        headers: { 'access-control-allow-origin': '*' },
+        json: { error: { message: 'CREDENTIAL_TOO_OLD_LOGIN_AGAIN' } },
+      }),
+    { times: 1 },
+  );
+}
+
 export async function signOut(page: Page): Promise<void> {
   await openTab(page, 'Profile');
   await pressButton(page, 'Sign out');

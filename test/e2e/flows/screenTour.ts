@@ -1,11 +1,8 @@
 import { expect } from '@playwright/test';
 import { generateCandidateCodes } from '../../../dev/data/generateSite';
-import type { Locale } from '../../../domain/fields';
-import { createI18n } from '../../../src/i18n';
-import { getAdminClients } from '../../support/adminClients';
-import type { Phone } from '../support/phone';
 import type { TestSite } from '../support/seedSite';
 import { startSession } from './appFlows';
+import { tourFailures, tourRareStates } from './failureTours';
 import {
   chooseOption,
   findField,
@@ -14,28 +11,7 @@ import {
   openTab,
   pressButton,
 } from './locators';
-
-type TourContext = {
-  phone: Phone;
-  site: TestSite;
-  locale: Locale;
-  /** Called on every screen and state, once it has rendered. */
-  inspectScreen: (name: string) => Promise<void>;
-};
-
-function createSteps({ phone: { page }, locale, inspectScreen }: TourContext) {
-  const { t } = createI18n(locale);
-  return {
-    t,
-    page,
-    press: (key) => pressButton(page, t(key)),
-    fill: (key, text: string) => findField(page, t(key)).fill(text),
-    async inspect(name: string, expectedText: string) {
-      await expect(findText(page, expectedText).last()).toBeVisible();
-      await inspectScreen(name);
-    },
-  };
-}
+import { createSteps, type TourContext } from './tourSteps';
 
 async function tourAccess(context: TourContext) {
   const { phone, site } = context;
@@ -176,6 +152,9 @@ async function tourCoordinator(context: TourContext) {
   await fill('envelopes.notesRequired', 'Um dos lacres chegou rompido.');
   await press('envelopes.save');
   await inspect('room-with-receipt', t('envelopes.correct'));
+  await press('envelopes.correct');
+  await inspect('receipt-correction', t('envelopes.reason'));
+  await press('common.back');
   await press('common.back');
   await phone.waitUntilSynced();
   await inspect('rooms', t('rooms.reported'));
@@ -184,53 +163,13 @@ async function tourCoordinator(context: TourContext) {
   await inspect('team-offline', t('sync.offline', { count: 0 }));
 }
 
-async function tourFailures(context: TourContext) {
-  const { phone, site } = context;
-  const { t, page, press, inspect } = createSteps(context);
-  await startSession(phone, site.proctor);
-  await phone.setOffline(true);
-  await press('assignments.checkIn.open');
-  await phone.camera.scan(site.proctor.badgeCode);
-  await expect(findText(page, t('assignments.yourRole'))).toBeVisible();
-  await openTab(page, t('profile.title'));
-  await press('profile.signOut.button');
-  await inspect('sign-out-unsent-dialog', t('profile.signOut.discard'));
-  await pressButton(page.getByRole('dialog'), t('sync.offline', { count: 1 }));
-  await inspect('uploads-waiting', t('sync.sendNow'));
-
-  for (const { id } of site.proctor.assignments) {
-    await getAdminClients().database.doc(`assignments/${id}`).update({ status: 'cancelled' });
-  }
-  await phone.setOffline(false);
-  await inspect('uploads-rejected', t('errors.assignment_not_confirmed'));
-  await press('common.back');
-  await openTab(page, t('assignments.title'));
-  await inspect('assignment-unavailable', t('common.unavailable.title'));
-  await press('common.back');
-  await inspect('assignments-empty', t('assignments.empty'));
-
-  const openWithoutCache = async (status) => {
-    await phone.setBackendStatus(status);
-    await page.evaluate(() =>
-      Object.keys(localStorage)
-        .filter((key) => key.includes('/cache/'))
-        .forEach((key) => localStorage.removeItem(key)),
-    );
-    await phone.open();
-  };
-  await phone.waitUntilReadyOffline();
-  await openWithoutCache('unresponsive');
-  await inspect('assignments-loading', t('common.loading'));
-  await openWithoutCache('refusing');
-  await inspect('assignments-not-downloaded', t('sync.missingData.offline.title'));
-}
-
 /** Together these visit every screen. Each needs a fresh phone and site. */
 export const SCREEN_TOURS = {
   'sign-in and profile': tourAccess,
   'check-in and absences': tourRoomSupervisor,
   'team and rooms': tourCoordinator,
   'offline and failure states': tourFailures,
+  'lock, recovery and recent-login states': tourRareStates,
 };
 
 /** Options for `seedSite` that give every name and label an extreme length. */
