@@ -11,7 +11,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Notice } from '../components/ui/Notice';
 import { Column, Row } from '../components/ui/Stack';
 import { Text } from '../components/ui/Text';
-import { useAppState, useAppStore, useStaffUser } from '../hooks/useAppStore';
+import { useAppState, useStaffUser } from '../hooks/useAppStore';
 import { useNow } from '../hooks/useClock';
 import { useRefresh } from '../hooks/useRefresh';
 import { useSchedule } from '../hooks/useSchedule';
@@ -19,7 +19,6 @@ import { CalendarDaysIcon } from '../theme/icons';
 
 export function AssignmentsScreen() {
   const { t } = useTranslation();
-  const store = useAppStore();
   const now = useNow();
   const refresh = useRefresh();
   const [firstName] = useStaffUser().name.trim().split(' ');
@@ -30,11 +29,6 @@ export function AssignmentsScreen() {
   const currentItems = items.filter((item) => !isPastItem(item, now));
   const pastItems = items.filter((item) => isPastItem(item, now)).reverse();
   const [nextItem] = currentItems;
-
-  function showPastItems() {
-    setIsPastVisible(true);
-    pastItems.forEach(({ site }) => store.loadSite(site.id));
-  }
 
   return (
     <Screen refresh={refresh}>
@@ -68,7 +62,11 @@ export function AssignmentsScreen() {
       )}
       {isPastVisible && <ScheduleList items={pastItems} now={now} />}
       {!isPastVisible && pastItems.length > 0 && (
-        <Button variant="text" label={t('assignments.showPast')} onPress={showPastItems} />
+        <Button
+          variant="text"
+          label={t('assignments.showPast')}
+          onPress={() => setIsPastVisible(true)}
+        />
       )}
     </Screen>
   );
