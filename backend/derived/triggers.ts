@@ -16,7 +16,7 @@ type DocumentWrite = DocumentChange & { id: string };
  * A grant that does not supervise the shift yet needs no sync either: whoever writes that role
  * reads the team again afterwards, as does a concurrent sync that removes the room.
  */
-async function addsTeamRoom(database: Firestore, assignment: Assignment): Promise<boolean> {
+async function isTeamRoomMissing(database: Firestore, assignment: Assignment): Promise<boolean> {
   const { supervisorId, siteId, shift, roomId } = assignment;
   if (!supervisorId || !roomId) return false;
   const grants = database.collection('staffGrants').where('staffId', '==', supervisorId);
@@ -36,7 +36,7 @@ export async function handleAssignmentWrite(
 ): Promise<void> {
   const created =
     !change.before && assignmentSchema.safeParse({ ...change.after, id: change.id }).data;
-  const affectsOnlyHolder = created && !(await addsTeamRoom(dependencies.database, created));
+  const affectsOnlyHolder = created && !(await isTeamRoomMissing(dependencies.database, created));
   const staffIds = affectsOnlyHolder ? [created.staffId] : getStaffAffectedByAssignment(change);
   await syncDerivedData(dependencies, staffIds);
 }
