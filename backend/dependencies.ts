@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { Clock } from '../domain/clock';
 import type { MalformedDocumentHandler } from './firestore/parseSnapshot';
 
 export type FirebaseDependencies = { database: Firestore; auth: Auth };
@@ -12,7 +13,7 @@ export type SyncDependencies = FirebaseDependencies & {
 
 export type HandlerDependencies = FirebaseDependencies & {
   /** Server time in epoch milliseconds. */
-  clock: { now(): number };
+  clock: Clock;
 };
 
 export type AccessCodeDependencies = HandlerDependencies & { hmacKey: string };

@@ -14,3 +14,5 @@ export const MAX_COMPLAINT_LENGTH = 2000;
 export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 export const ACCESS_CODE_LENGTH = 6;
 export const ACCESS_CODE_VALIDITY_MINUTES = 10;
+/** Firestore's limit on the values of one `in` filter. */
+export const MAX_IN_FILTER_VALUES = 30;

@@ -120,3 +120,10 @@ export const RECORD_COLLECTIONS = recordSetSchema.keyof().options;
 export function getRoomRecordId({ roomId, shift }: { roomId: string; shift: string }): string {
   return `${roomId}_${shift}`;
 }
+
+/** The id of the records that an action with this payload changes. */
+export function getRecordId(
+  payload: { assignmentId: string } | { roomId: string; shift: string },
+): string {
+  return 'assignmentId' in payload ? payload.assignmentId : getRoomRecordId(payload);
+}

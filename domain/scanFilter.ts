@@ -1,3 +1,5 @@
+import type { Clock } from './clock';
+
 /** A code that is unseen for this long has left the view. Autofocus can hide one for about 1 s. */
 export const VIEW_TIMEOUT_MS = 1500;
 /** Detections this close together come from one frame: nobody swaps badges so quickly. */
@@ -30,7 +32,7 @@ function containsCenter(outer: Rectangle, inner: Rectangle): boolean {
  * The returned function tells whether a detection is a scan. Pass a null `frame` while the reader
  * is paused: held codes stay tracked, and a new code is scanned when the reader resumes.
  */
-export function createScanFilter(clock: { now(): number }) {
+export function createScanFilter(clock: Clock) {
   const tracks = new Map<string, Track>();
   let latestTrack: Track | undefined;
 

@@ -3,7 +3,7 @@ import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/fi
 import { z } from 'zod';
 import type { Action, ActionType } from '../../domain/actions/schemas';
 import { idSchema, shiftSchema } from '../../domain/fields';
-import { getRoomRecordId, type RecordCollection } from '../../domain/records';
+import { getRecordId, type RecordCollection } from '../../domain/records';
 import {
   createScopeData,
   SCOPE_SCHEMAS,
@@ -47,7 +47,7 @@ function getTargetPath(target: ActionTarget): string {
 }
 
 function getRecordPaths({ type, payload }: Action): string[] {
-  const recordId = 'assignmentId' in payload ? payload.assignmentId : getRoomRecordId(payload);
+  const recordId = getRecordId(payload);
   return RECORD_COLLECTIONS_BY_TYPE[type].map((collection) => `${collection}/${recordId}`);
 }
 

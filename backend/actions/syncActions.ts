@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { CALLABLE_SCHEMAS, type CallableResponse } from '../../domain/callables';
+import { getInstant } from '../../domain/clock';
 import type { StaffGrant, StaffUser } from '../../domain/documents';
 import { canReadRecord } from '../../domain/permissions';
 import type { RecordCollection, RecordSet } from '../../domain/records';
@@ -67,7 +68,7 @@ export async function syncActions(
   request: HandlerRequest,
 ): Promise<CallableResponse<'syncActions'>> {
   const { database, clock } = dependencies;
-  const now = new Date(clock.now()).toISOString();
+  const now = getInstant(clock);
   const staffUser = await requireStaffUser(database, request);
   const input = parseRequest(CALLABLE_SCHEMAS.syncActions.request, request.data);
   const actions = input.actions.map(receiveAction);

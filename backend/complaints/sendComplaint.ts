@@ -1,6 +1,7 @@
 import { createHash, randomInt } from 'node:crypto';
 import { generateTypeableCode } from '../../domain/badgeCode';
 import { CALLABLE_SCHEMAS, type CallableResponse } from '../../domain/callables';
+import { getInstant } from '../../domain/clock';
 import { DEFAULT_UTC_OFFSET_MINUTES } from '../../domain/documents';
 import { getSiteDate, parseSiteTime } from '../../domain/siteTime';
 import { requireStaffUser, type HandlerRequest } from '../access/staffLookup';
@@ -23,7 +24,7 @@ export async function sendComplaint(
   const schemas = CALLABLE_SCHEMAS.sendComplaint;
   const staffUser = await requireStaffUser(database, request);
   const { requestId, ...complaint } = parseRequest(schemas.request, request.data);
-  const now = new Date(clock.now()).toISOString();
+  const now = getInstant(clock);
   const origin = complaint.anonymous
     ? { createdAt: truncateToDay(now) }
     : { createdAt: now, staffId: staffUser.id };

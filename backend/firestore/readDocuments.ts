@@ -8,9 +8,9 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+import { MAX_IN_FILTER_VALUES } from '../../domain/limits';
 import { parseSnapshots, type MalformedDocumentHandler } from './parseSnapshot';
 
-const MAX_IN_FILTER_VALUES = 30;
 const PAGE_SIZE = 1000;
 const READ_OPTIONS = { concurrency: 4 };
 const MIN_VALUES_FOR_SCAN = 300;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { getInstant } from '../../domain/clock';
 import type { Site } from '../../domain/documents';
 import { getSiteDate } from '../../domain/siteTime';
 import { useAppStore, useServices } from './useAppStore';
@@ -12,7 +13,7 @@ export function useEarlyUseWarning(site: Site) {
   const { clock } = useServices();
   const [eventDate, setEventDate] = useState(() => {
     const event = store.state.getState().data.events.get(site.eventId);
-    const today = getSiteDate(new Date(clock.now()).toISOString(), site.utcOffsetMinutes);
+    const today = getSiteDate(getInstant(clock), site.utcOffsetMinutes);
     return event && today < event.date ? event.date : null;
   });
   return eventDate === null ? null : { eventDate, onConfirm: () => setEventDate(null) };

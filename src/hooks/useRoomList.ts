@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { getInstant } from '../../domain/clock';
 import type { Shift } from '../../domain/fields';
 import { getRoomRecordId } from '../../domain/records';
 import { listRoomsInScope } from '../../domain/rooms';
@@ -15,7 +16,7 @@ export function useRoomList(siteId: string | undefined, shift: Shift) {
   const rooms = useMemo(
     () =>
       grant && siteId
-        ? listRoomsInScope(allRooms, grant, { siteId, shift }, new Date(clock.now()).toISOString())
+        ? listRoomsInScope(allRooms, grant, { siteId, shift }, getInstant(clock))
         : [],
     [allRooms, grant, siteId, shift, clock],
   );

@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
+import { getInstant } from '../../domain/clock';
 import { countByWorkStatus, listTeamMembers, type TeamMember } from '../../domain/team';
 import { useAppState, useServices } from './useAppStore';
 import { useLoadedSite } from './useSiteSelection';
@@ -9,10 +10,7 @@ export function useTeamMembers(siteId: string | undefined): TeamMember[] {
   const assignments = useAppState((state) => state.data.assignments);
   const grant = useAppState((state) => state.grant);
   return useMemo(
-    () =>
-      grant && siteId
-        ? listTeamMembers(assignments, grant, siteId, new Date(clock.now()).toISOString())
-        : [],
+    () => (grant && siteId ? listTeamMembers(assignments, grant, siteId, getInstant(clock)) : []),
     [assignments, grant, siteId, clock],
   );
 }

@@ -14,10 +14,9 @@ import {
 } from 'firebase/firestore';
 import type { Assignment, ShiftScope, StaffGrant } from '../../domain/documents';
 import { SHIFTS, type Shift } from '../../domain/fields';
+import { MAX_IN_FILTER_VALUES } from '../../domain/limits';
 import { getActiveScope } from '../../domain/permissions';
 import type { ScopeCollection } from '../../domain/scopeData';
-
-const MAX_IN_FILTER_VALUES = 30;
 
 /** Field name to value (`==`) or values (`in`). The field `id` is the document id. */
 type Filters = Record<string, string | boolean | readonly string[]>;

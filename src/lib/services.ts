@@ -1,4 +1,5 @@
 import type { CallableName, CallableRequest, CallableResponse } from '../../domain/callables';
+import type { Clock } from '../../domain/clock';
 import type { DatabaseQuery, QueryBuilders } from './queries';
 
 export type Unsubscribe = () => void;
@@ -83,11 +84,6 @@ export type AppLifecycle = {
 export type NetworkStatus = {
   /** Calls `listener` with the current state soon after subscription, and on every change. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
-};
-
-type Clock = {
-  /** Device time in epoch milliseconds. */
-  now(): number;
 };
 
 export type SystemSettings = {

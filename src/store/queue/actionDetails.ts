@@ -6,13 +6,9 @@ import {
   findEffectiveEntry,
   findEffectiveWork,
 } from '../../../domain/entries';
-import { getRoomRecordId, type Entry, type RecordSet } from '../../../domain/records';
+import { getRecordId, type Entry, type RecordSet } from '../../../domain/records';
 import type { ScopeData } from '../../../domain/scopeData';
 import type { ActionSubject, PendingAction, SettledAction } from '../types';
-
-function getRecordId({ payload }: Action): string {
-  return 'assignmentId' in payload ? payload.assignmentId : getRoomRecordId(payload);
-}
 
 function findTarget({ payload }: Action, data: ScopeData) {
   if ('roomId' in payload) {
@@ -37,7 +33,7 @@ export function describeSubject(action: Action, data: ScopeData): ActionSubject 
 }
 
 function findSupersedingEntry(action: Action, records: RecordSet): Entry | undefined {
-  const isTarget = ({ id }: { id: string }) => id === getRecordId(action);
+  const isTarget = ({ id }: { id: string }) => id === getRecordId(action.payload);
   switch (action.type) {
     case 'recordCheckIn': {
       const checkIn = records.checkIns.find(isTarget);

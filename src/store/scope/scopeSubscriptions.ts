@@ -3,6 +3,7 @@ import { intersection } from 'es-toolkit/array/intersection';
 import { union } from 'es-toolkit/array/union';
 import { uniq } from 'es-toolkit/array/uniq';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { getInstant } from '../../../domain/clock';
 import { staffGrantSchema, staffUserSchema, type StaffUser } from '../../../domain/documents';
 import type { DatabaseQuery, ScopeQuery } from '../../lib/queries';
 import type { RawDocument, Services } from '../../lib/services';
@@ -50,7 +51,6 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
     onChange: options.onChange,
   });
 
-  const getNow = () => new Date(clock.now()).toISOString();
   const isCached = (query: DatabaseQuery) =>
     cache.getMetadata().cachedQueryKeys.includes(getQueryKey(query));
 
@@ -85,7 +85,9 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
   function updatePlan() {
     const { grant, cachedQueryKeys } = cache.getMetadata();
     plannedAssignments = cache.getOwnAssignments();
-    const permitted = grant ? queries.buildScopeQueries(grant, plannedAssignments, getNow()) : [];
+    const permitted = grant
+      ? queries.buildScopeQueries(grant, plannedAssignments, getInstant(clock))
+      : [];
     const current = permitted.filter(({ siteId }) => siteId === null || isCurrentSite(siteId));
     const requested = permitted.filter(({ siteId }) => siteId && requestedSiteIds.has(siteId));
     const subscribed = union(current, requested);
@@ -133,7 +135,7 @@ export function createScopeSubscriptions({ services, cache, signal, ...options }
       loadedSiteIds: listQueriedSiteIds().filter(
         (siteId) => loadedSiteIds.includes(siteId) || isGroupLoaded(siteId),
       ),
-      updatedAt: connection.isLive() ? getNow() : updatedAt,
+      updatedAt: connection.isLive() ? getInstant(clock) : updatedAt,
     });
     connection.updateStatus();
   }

@@ -1,6 +1,7 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ActionContext } from '../../../domain/actions/outcome';
+import { getInstant } from '../../../domain/clock';
 import type { StaffUser } from '../../../domain/documents';
 import { getActiveScope } from '../../../domain/permissions';
 import type { EncryptedStorage, Services } from '../../lib/services';
@@ -78,7 +79,7 @@ export async function openUserSession({ services, storage, signal, ...options }:
         grant,
         authorName: staffUser.name,
         ownBadgeCodes: cache.getOwnAssignments().map(({ badgeCode }) => badgeCode),
-        now: new Date(services.clock.now()).toISOString(),
+        now: getInstant(services.clock),
         clockSkewMs: null,
       }
     );
